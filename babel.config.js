@@ -1,0 +1,4 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: ['@babel/plugin-transform-export-namespace-from', ['inline-import', { extensions: ['.sql'] }]],
+};
