@@ -1,0 +1,97 @@
+import { Mutex } from 'async-mutex';
+import { wrap, type Remote } from 'comlink';
+import { StorageLockedError } from '../../../domain/ports/platform';
+import type { DevicePlatform, SqlConnection, SqlValue } from '../../../domain/ports/platform';
+import { readSealed, removeSealed, writeSealed } from './sealedStore';
+import type { SqliteEngine } from './sqlite.worker';
+
+interface RunningEngine {
+  worker: Worker;
+  engine: Remote<SqliteEngine>;
+  holdsDatabases: boolean;
+}
+
+const SESSION = 'session';
+const FOLDER_PREFIX = 'databases-';
+const START_TRIES = 20;
+const START_PAUSE_MS = 250;
+
+/** Databases live in numbered folders, each under a key of its own. The highest is in use; the rest were set aside. */
+async function currentFolderNumber(): Promise<number> {
+  const root = (await navigator.storage.getDirectory()) as FileSystemDirectoryHandle & {
+    keys(): AsyncIterable<string>;
+  };
+  let highest = 1;
+  for await (const name of root.keys()) {
+    if (name.startsWith(FOLDER_PREFIX)) highest = Math.max(highest, Number(name.slice(FOLDER_PREFIX.length)));
+  }
+  return highest;
+}
+
+/** Just after a reload, the last page's worker may still hold the files; a worker that failed cannot try again. */
+async function startEngine(folder: string, triesLeft: number): Promise<RunningEngine> {
+  const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
+  const engine = wrap<SqliteEngine>(worker);
+  const failedToLoad = new Promise<never>((_resolve, reject) => {
+    worker.onerror = (): void => reject(new Error('Part of the app did not load. Check the connection and reload.'));
+  });
+  try {
+    return { worker, engine, holdsDatabases: await Promise.race([engine.start(folder), failedToLoad]) };
+  } catch (error) {
+    worker.terminate();
+    if (triesLeft === 1 || (error as Error).name !== 'NoModificationAllowedError') throw error;
+    await new Promise(resolve => setTimeout(resolve, START_PAUSE_MS));
+    return startEngine(folder, triesLeft - 1);
+  }
+}
+
+async function folderKey(folder: string, holdsDatabases: boolean): Promise<string> {
+  const stored = await readSealed(folder).catch((cause: unknown) => {
+    throw new StorageLockedError('The key to the stored data cannot be read.', { cause });
+  });
+  if (stored !== null) return stored;
+  if (holdsDatabases) throw new StorageLockedError('The key to the stored data is gone.');
+  const bytes = crypto.getRandomValues(new Uint8Array(32));
+  const key = Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
+  await writeSealed('add', folder, key);
+  return key;
+}
+
+/** Only for the tab that holds the tab lock (web/tabLock.ts). */
+function createBrowserStorage(): Pick<DevicePlatform, 'openDatabase' | 'setAsideLockedStorage' | 'vault'> {
+  const opening = new Mutex();
+  let running: RunningEngine | null = null;
+
+  return {
+    openDatabase: (name: string): Promise<SqlConnection> =>
+      opening.runExclusive(async () => {
+        const folder = FOLDER_PREFIX + (await currentFolderNumber());
+        running ??= await startEngine(folder, START_TRIES);
+        const { engine } = running;
+        const key = await folderKey(folder, running.holdsDatabases);
+        running.holdsDatabases = true;
+        await engine.open(name, key);
+        return {
+          run: (sql: string, params: SqlValue[]): Promise<SqlValue[][]> => engine.run(name, sql, params),
+          close: (): Promise<void> => engine.close(name),
+        };
+      }),
+
+    setAsideLockedStorage: (): Promise<void> =>
+      opening.runExclusive(async () => {
+        running?.worker.terminate();
+        running = null;
+        const root = await navigator.storage.getDirectory();
+        await root.getDirectoryHandle(FOLDER_PREFIX + ((await currentFolderNumber()) + 1), { create: true });
+      }),
+
+    vault: {
+      read: (): Promise<string | null> => readSealed(SESSION),
+      write: (value: string): Promise<void> => writeSealed('put', SESSION, value),
+      clear: (): Promise<void> => removeSealed(SESSION),
+    },
+  };
+}
+
+/** One for the page, since one worker owns the files. */
+export const browserStorage = createBrowserStorage();
