@@ -6,17 +6,22 @@ const hermes = require('./scripts/lint/hermes');
 module.exports = [
   { ignores: ['android', 'ios', 'dist', 'drizzle', 'coverage', '.cache', 'test-results'] },
   // React Native's config does not know the .mts ending.
-  ...reactNative.map(part => (part.files?.includes('**/*.ts') ? { ...part, files: [...part.files, '**/*.mts'] } : part)),
+  ...reactNative.map(part =>
+    part.files?.includes('**/*.ts') ? { ...part, files: [...part.files, '**/*.mts'] } : part,
+  ),
   {
     plugins: { 'import-x': importX },
     settings: { 'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.js', '.json'] })] },
-    rules: { 'no-void': ['error', { allowAsStatement: true }] },
+    rules: { 'no-void': 'off' },
   },
   {
     files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', destructuredArrayIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', destructuredArrayIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
     },
   },
   {

@@ -18,7 +18,10 @@ const PRODUCTS: Product[] = [
     inputs: ['App.tsx', 'src', 'web', 'assets', 'drizzle', 'global.css', 'tailwind.config.js', 'vite.config.mts'],
     build(): void {
       const env = { ...process.env, NODE_ENV: 'production' };
-      execFileSync(process.execPath, ['node_modules/vite/bin/vite.js', 'build', '-l', 'warn'], { stdio: 'inherit', env });
+      execFileSync(process.execPath, ['node_modules/vite/bin/vite.js', 'build', '-l', 'warn'], {
+        stdio: 'inherit',
+        env,
+      });
     },
   },
   {

@@ -1,8 +1,23 @@
 const message = 'The phone’s JavaScript engine lacks this.';
 
 const GLOBALS = ['structuredClone', 'TextDecoder', 'crypto', 'Buffer', 'URLSearchParams', 'document', 'localStorage'];
-const METHODS = ['toSorted', 'union', 'intersection', 'difference', 'symmetricDifference', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom'];
-const STATICS = [['Object', 'groupBy'], ['Map', 'groupBy'], ['Array', 'fromAsync'], ['AbortSignal', 'timeout'], ['AbortSignal', 'any']];
+const METHODS = [
+  'toSorted',
+  'union',
+  'intersection',
+  'difference',
+  'symmetricDifference',
+  'isSubsetOf',
+  'isSupersetOf',
+  'isDisjointFrom',
+];
+const STATICS = [
+  ['Object', 'groupBy'],
+  ['Map', 'groupBy'],
+  ['Array', 'fromAsync'],
+  ['AbortSignal', 'timeout'],
+  ['AbortSignal', 'any'],
+];
 
 /** Node and Chromium have all of these, so no test would notice one in code that runs on the phone. */
 module.exports = {

@@ -12,9 +12,9 @@ interface Sealed {
 
 const STORE = 'sealed';
 
-async function withStore<T>(use: (database: IDBPDatabase) => Promise<T>): Promise<T> {
+async function withStore<T>(work: (database: IDBPDatabase) => Promise<T>): Promise<T> {
   const database = await openDB('bore-log-field', 1, { upgrade: created => created.createObjectStore(STORE) });
-  return use(database).finally(() => database.close());
+  return work(database).finally(() => database.close());
 }
 
 export async function readSealed(name: string): Promise<string | null> {
