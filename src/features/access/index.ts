@@ -1,0 +1,4 @@
+export { AccountScreen } from './screens/AccountScreen';
+export { SetupScreen } from './screens/SetupScreen';
+export { InvitationScreen } from './screens/InvitationScreen';
+export { SignInScreen } from './screens/SignInScreen';

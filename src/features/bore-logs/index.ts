@@ -1,0 +1,2 @@
+export { LogEditorScreen } from './screens/LogEditorScreen';
+export { CorrectionScreen } from './screens/CorrectionScreen';

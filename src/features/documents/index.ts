@@ -1,0 +1,2 @@
+export { ArchiveScreen } from './screens/ArchiveScreen';
+export { PdfScreen } from './screens/PdfScreen';

@@ -1,0 +1,2 @@
+export { ReviewQueueScreen } from './screens/ReviewQueueScreen';
+export { LogDetailScreen } from './screens/LogDetailScreen';

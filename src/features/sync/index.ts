@@ -1,0 +1,2 @@
+export { SyncStatusScreen } from './screens/SyncStatusScreen';
+export { HeldWorkScreen } from './screens/HeldWorkScreen';

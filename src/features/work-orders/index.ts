@@ -1,0 +1,2 @@
+export { HomeScreen } from './screens/HomeScreen';
+export { WorkOrderScreen } from './screens/WorkOrderScreen';

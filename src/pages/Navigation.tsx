@@ -1,0 +1,37 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { usePalette } from '../components';
+import type { StackRoutes } from '../infrastructure/react/routes';
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+const font = (fontFamily: string): Theme['fonts']['regular'] => ({ fontFamily, fontWeight: 'normal' });
+const fonts = {
+  regular: font('Inter-Regular'),
+  medium: font('Inter-SemiBold'),
+  bold: font('Inter-Bold'),
+  heavy: font('Inter-Bold'),
+};
+const documentTitle = { formatter: (): string => 'Bore Log Field' };
+
+export function Navigation({
+  links,
+  children,
+}: {
+  links: LinkingOptions<StackRoutes>;
+  children: ReactNode;
+}): ReactElement {
+  const { info: primary, background, card, foreground: text, border } = usePalette();
+  const theme: Theme = {
+    dark: useColorScheme() === 'dark',
+    fonts,
+    colors: { ...DefaultTheme.colors, primary, background, card, text, border },
+  };
+  return (
+    <NavigationContainer linking={links} theme={theme} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+    </NavigationContainer>
+  );
+}

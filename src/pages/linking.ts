@@ -1,0 +1,32 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from '../infrastructure/react/routes';
+
+const prefixes = ['borelogfield://'];
+
+export const signedInLinks: LinkingOptions<StackRoutes> = {
+  prefixes,
+  config: {
+    path: 'app',
+    // Whatever URL is opened, Back leads home.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Review: 'review', Production: 'production', Archive: 'archive', Sync: 'sync' } },
+      Account: 'account',
+      HeldWork: 'held/:user',
+
+      WorkOrder: 'work-orders/:id',
+
+      Log: 'logs/:id',
+      Correction: 'logs/:id/correct',
+
+      Pdf: 'logs/:id/pdf',
+
+      AdminCompanies: 'admin/companies',
+    },
+  },
+};
+
+export const signedOutLinks: LinkingOptions<StackRoutes> = {
+  prefixes,
+  config: { path: 'app', screens: { SignIn: 'sign-in', Setup: 'setup', Invitation: 'invite' } },
+};
