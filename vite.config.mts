@@ -16,7 +16,6 @@ const globalEverywhere: Plugin = { name: 'global-everywhere', config: () => ({ d
 export default defineConfig({
   root: 'web',
   base: '/app/',
-  cacheDir: '../.cache/vite',
   plugins: [
     rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
     globalEverywhere,
@@ -48,7 +47,13 @@ export default defineConfig({
   css: { postcss: { plugins: [tailwindcss()] } },
   worker: { format: 'es' },
   optimizeDeps: { exclude: ['@evolu/sqlite-wasm'] },
-  build: { outDir: '../dist/web', emptyOutDir: true, reportCompressedSize: false, chunkSizeWarningLimit: 3000 },
+  build: {
+    rolldownOptions: { checks: { bundlerTimings: false } },
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 3000,
+  },
   server: {
     host: '127.0.0.1',
     // Everything outside /app/ belongs to the server that `npm start` or `npm run demo` runs.
