@@ -29,18 +29,13 @@ export function ChoiceInput({
   };
 
   if (Platform.OS === 'android') {
-    // Android's own control lies clear over the face. Its dialog takes its colours from the theme when it is made.
+    // Android's own control lies unseen over the face. Its dialog takes its colours from the theme when it is made.
     return (
       <View>
         <ControlFace {...face} />
-        <Picker
-          {...picker}
-          key={scheme}
-          prompt={label}
-          enabled={!state.disabled}
-          dropdownIconColor="transparent"
-          style={styles.clear}
-        />
+        <View style={styles.unseen}>
+          <Picker key={scheme} {...picker} prompt={label} enabled={!state.disabled} />
+        </View>
       </View>
     );
   }
@@ -58,7 +53,8 @@ export function ChoiceInput({
 }
 
 const styles = StyleSheet.create({
-  clear: { ...StyleSheet.absoluteFill, color: 'transparent' },
+  // TalkBack skips a view whose opacity is 0.
+  unseen: { ...StyleSheet.absoluteFill, justifyContent: 'center', opacity: 0.01 },
   lightWheel: { color: 'black', fontFamily: 'Inter-Regular' },
   darkWheel: { color: 'white', fontFamily: 'Inter-Regular' },
 });
