@@ -5,7 +5,7 @@ import { explain } from '../domain/explain';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
-import { CircleAlertIcon } from './icons';
+import { CircleAlertIcon, RefreshCwIcon } from './icons';
 import { usePalette } from './theme';
 
 interface EmptyStateProps {
@@ -50,5 +50,16 @@ export function Unloaded({ query }: { query: Pick<UseQueryResult, 'error' | 'ref
     </EmptyState>
   ) : (
     <Spinner />
+  );
+}
+
+/** In place of "there is none", while the record may only be still on its way. */
+export function FirstSyncUnfinished(): ReactElement {
+  return (
+    <EmptyState
+      glyph={RefreshCwIcon}
+      title="Not synced yet"
+      detail="This device has not finished its first sync. Stay connected and this will fill in."
+    />
   );
 }

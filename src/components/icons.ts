@@ -42,6 +42,7 @@ export { default as MailIcon } from 'lucide-react-native/icons/mail';
 export { default as PenLineIcon } from 'lucide-react-native/icons/pen-line';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
+export { default as RedoDotIcon } from 'lucide-react-native/icons/redo-dot';
 export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
 export { default as SearchIcon } from 'lucide-react-native/icons/search';
 export { default as SendIcon } from 'lucide-react-native/icons/send';

@@ -1,5 +1,5 @@
 import type { Assignment, Company, Division, User, WorkOrder } from './directory';
-import type { Actor } from './permissions';
+import { mayStartLogs, type Actor } from './permissions';
 
 export interface RosterRows {
   companies: Company[];
@@ -64,6 +64,13 @@ export class Roster {
 
   ordersOf(userId: string): WorkOrder[] {
     return [...this.workOrders.values()].filter(order => this.isAssigned(userId, order.id));
+  }
+
+  /** Whether to offer this person a new log on the order. */
+  takesLogsFrom(user: User, workOrderId: string | null): boolean {
+    return (
+      mayStartLogs(user.role) && this.order(workOrderId)?.status === 'open' && this.isAssigned(user.id, workOrderId)
+    );
   }
 
   actorOn(user: User, workOrderId: string | null): Actor {

@@ -4,7 +4,7 @@ import { CompaniesScreen } from '../features/admin';
 import { CorrectionScreen } from '../features/bore-logs';
 import { PdfScreen } from '../features/documents';
 import { HeldWorkScreen } from '../features/sync';
-import { WorkOrderScreen } from '../features/work-orders';
+import { OwnLogsScreen, WorkOrderScreen, WorkOrdersScreen } from '../features/work-orders';
 import { useSignedIn } from '../infrastructure/react/RosterContext';
 import { signedInLinks } from './linking';
 import { LogPage } from './LogPage';
@@ -17,7 +17,9 @@ export function SignedInPages(): ReactElement {
     <Navigation links={signedInLinks}>
       <Stack.Screen name="Tabs" component={RoleTabs} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="WorkOrders" component={WorkOrdersScreen} />
       <Stack.Screen name="WorkOrder" component={WorkOrderScreen} />
+      <Stack.Screen name="OwnLogs" component={OwnLogsScreen} />
       <Stack.Screen name="Log" component={LogPage} />
       <Stack.Screen name="Correction" component={CorrectionScreen} />
       <Stack.Screen name="Pdf" component={PdfScreen} />

@@ -14,7 +14,9 @@ export const signedInLinks: LinkingOptions<StackRoutes> = {
       Account: 'account',
       HeldWork: 'held/:user',
 
+      WorkOrders: 'work-orders',
       WorkOrder: 'work-orders/:id',
+      OwnLogs: 'my-logs/:status',
 
       Log: 'logs/:id',
       Correction: 'logs/:id/correct',

@@ -16,7 +16,9 @@ export type StackRoutes = {
   Account: undefined;
   HeldWork: { user: string };
 
+  WorkOrders: undefined;
   WorkOrder: { id: string };
+  OwnLogs: { status: string };
 
   /** `id` "new" starts a log: on work order `order`, or from the header of log `after`. */
   Log: { id: string; order?: string; after?: string };

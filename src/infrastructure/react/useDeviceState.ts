@@ -28,3 +28,8 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
   const read = (): Promise<Settings[Key] | null> => database.read(queries => readSetting(queries, key));
   return useLocalQuery({ key: ['setting', key], topics: ['settings'], read }).data;
 }
+
+/** Until a first sync has reached its last page, an empty list may only mean that its rows are still to come. */
+export function useFirstSyncDone(): boolean {
+  return useSetting('sync_position')?.complete ?? false;
+}

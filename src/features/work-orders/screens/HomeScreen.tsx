@@ -1,6 +1,63 @@
 import type { ReactElement } from 'react';
-import { Page } from '../../../components';
+import { View } from 'react-native';
+import { BriefcaseIcon, ClipboardListIcon, EmptyState, Page } from '../../../components';
+import { ROLE_LABELS } from '../../../domain/directory';
+import { mayStartLogs } from '../../../domain/permissions';
+import { useSignedIn } from '../../../infrastructure/react/RosterContext';
+import { useNavigator } from '../../../infrastructure/react/routes';
+import { GroupHeading } from '../components/GroupHeading';
+import { ArchiveShortcut, NextBoreShortcut, ReviewShortcut } from '../components/HomeShortcuts';
+import { NewLogButton } from '../components/NewLogButton';
+import { OrderCard } from '../components/OrderCard';
+import { OwnLogGroup } from '../components/OwnLogGroup';
+import { STATUS_GROUPS } from '../domain/statusGroups';
+import { useHome } from '../hooks/useHome';
 
 export function HomeScreen(): ReactElement {
-  return <Page title="HomeScreen">{null}</Page>;
+  const { me } = useSignedIn();
+  const navigator = useNavigator();
+  const { orders, lastBore, anyLog, firstSyncDone, refresh } = useHome();
+  const writesLogs = mayStartLogs(me.role);
+  const ordersShown = writesLogs ? 3 : 10;
+  return (
+    <Page
+      title="Home"
+      subtitle={`${me.full_name} · ${ROLE_LABELS[me.role]}`}
+      floating={writesLogs && <NewLogButton />}
+      onRefresh={refresh}
+    >
+      {me.role === 'supervisor' && <ReviewShortcut />}
+      {me.role === 'billing' && <ArchiveShortcut />}
+      {lastBore && <NextBoreShortcut after={lastBore} />}
+
+      <View className="gap-2">
+        <GroupHeading
+          title="Work orders"
+          onSeeAll={orders.length > ordersShown ? () => navigator.navigate('WorkOrders') : undefined}
+        />
+        {orders.slice(0, ordersShown).map(order => (
+          <OrderCard key={order.id} order={order} />
+        ))}
+        {firstSyncDone && orders.length === 0 && (
+          <EmptyState
+            glyph={BriefcaseIcon}
+            title="No work orders assigned yet."
+            detail="They appear here once an administrator assigns you."
+          />
+        )}
+      </View>
+
+      {(writesLogs || anyLog.logs.length > 0) && (
+        <View className="mt-2 gap-2">
+          <GroupHeading title="My bore logs" />
+          {STATUS_GROUPS.map(group => (
+            <OwnLogGroup key={group.status} group={group} />
+          ))}
+          {firstSyncDone && anyLog.loaded && anyLog.logs.length === 0 && (
+            <EmptyState glyph={ClipboardListIcon} title="No bore logs yet — tap New." />
+          )}
+        </View>
+      )}
+    </Page>
+  );
 }

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, ClockIcon, CopyIcon, Icon, LockIcon, Pill, StatusPill } from '../../../components';
+import { spellDay } from '../../../domain/days';
+import { formatFeet } from '../../../domain/feet';
+import { DELETE_LOCK_MESSAGE } from '../../../domain/queue/syncItem';
+import { spellSpan } from '../../../domain/stationing';
+import { useSignedIn } from '../../../infrastructure/react/RosterContext';
+import { useNavigator } from '../../../infrastructure/react/routes';
+import type { ListedLog } from '../domain/listedLog';
+
+interface LogCardProps {
+  log: ListedLog;
+  /** In a list of one work order's logs, the date is the title. */
+  withinOrder?: boolean;
+}
+
+/** A log in a list. A tap opens it. */
+export function LogCard({ log, withinOrder }: LogCardProps): ReactElement {
+  const { me, roster } = useSignedIn();
+  const navigator = useNavigator();
+  const day = spellDay(log.log_date);
+  const details = [!withinOrder && day, spellSpan(log.span), log.author_id !== me.id && roster.nameOf(log.author_id)];
+  return (
+    <Card testID="log-card" className="gap-1 px-4 py-3" onPress={() => navigator.navigate('Log', { id: log.id })}>
+      <AppText variant="strong" numberOfLines={2}>
+        {withinOrder ? day : roster.orderLabel(log.work_order_id)}
+      </AppText>
+      <AppText variant="caption" tabular>
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+        <View className="shrink flex-row flex-wrap items-center gap-1.5">
+          <StatusPill status={log.status} waiting={log.waiting} />
+          {log.waiting && (
+            <View accessible role="img" aria-label={DELETE_LOCK_MESSAGE}>
+              <Icon glyph={LockIcon} ink="warning" size={18} />
+            </View>
+          )}
+          {log.late && <Pill label="late" tone="warning" glyph={ClockIcon} />}
+          {log.copy_of !== null && <Pill label="copy" tone="warning" glyph={CopyIcon} />}
+        </View>
+        {log.drilled_ft !== null && (
+          <AppText variant="caption" tabular>
+            <AppText variant="strong" tabular>
+              {formatFeet(log.drilled_ft)}
+            </AppText>{' '}
+            drilled
+          </AppText>
+        )}
+      </View>
+      {log.status === 'rejected' && (
+        <AppText variant="caption" ink="danger" numberOfLines={3} className="mt-1">
+          {log.reject_reason}
+        </AppText>
+      )}
+    </Card>
+  );
+}

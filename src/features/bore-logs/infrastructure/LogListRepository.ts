@@ -1,0 +1,70 @@
+import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { STATUSES } from '../../../domain/boreLog';
+import { fromHundredths } from '../../../domain/feet';
+import { isAmong } from '../../../infrastructure/database/bulk';
+import type { DeviceDatabase } from '../../../infrastructure/database/DeviceDatabase';
+import { shownLogs as logs } from '../../../infrastructure/database/schema';
+import type { ListedLog, LogFilter } from '../domain/listedLog';
+
+const ORDERS = {
+  newest: [desc(logs.log_date), desc(logs.submitted_at), desc(logs.id)],
+  'longest-waiting': [asc(logs.submitted_at), asc(logs.id)],
+};
+
+const COLUMNS = {
+  id: logs.id,
+  work_order_id: logs.work_order_id,
+  author_id: logs.author_id,
+  status: logs.status,
+  log_date: logs.log_date,
+  version: logs.version,
+  submitted_at: logs.submitted_at,
+  waiting: logs.waiting,
+  drilled: logs.drilled_hundredths,
+  installed: logs.installed_hundredths,
+  from: logs.span_from,
+  to: logs.span_to,
+  reject_reason: sql<string | null>`${logs.record} ->> 'reject_reason'`,
+  copy_of: sql<string | null>`${logs.record} ->> 'copy_of'`,
+  late: sql`${logs.record} ->> 'late'`.mapWith(Boolean),
+};
+
+function matching({ authorId, workOrderIds, statuses = STATUSES }: LogFilter): SQL | undefined {
+  return and(
+    // Always named, since every index has the status ahead of the date.
+    inArray(logs.status, statuses),
+    authorId === undefined ? undefined : eq(logs.author_id, authorId),
+    workOrderIds && isAmong(logs.work_order_id, workOrderIds),
+  );
+}
+
+const inFeet = (hundredths: number | null): number | null => (hundredths === null ? null : fromHundredths(hundredths));
+
+/** Lists of logs as this device shows them, read without their stations. */
+export class LogListRepository {
+  constructor(private readonly database: DeviceDatabase) {}
+
+  async first(filter: LogFilter, limit: number): Promise<ListedLog[]> {
+    const rows = await this.database.read(queries =>
+      queries
+        .select(COLUMNS)
+        .from(logs)
+        .where(matching(filter))
+        .orderBy(...ORDERS[filter.order ?? 'newest'])
+        .limit(limit),
+    );
+    return rows.map(({ drilled, installed, from, to, ...log }) => ({
+      ...log,
+      drilled_ft: inFeet(drilled),
+      installed_ft: inFeet(installed),
+      span: from === null || to === null ? null : { from, to },
+    }));
+  }
+
+  async count(filter: LogFilter): Promise<number> {
+    const [row] = await this.database.read(queries =>
+      queries.select({ total: count() }).from(logs).where(matching(filter)),
+    );
+    return row?.total ?? 0;
+  }
+}
