@@ -17,7 +17,7 @@ export function ControlFace({ text, empty, ...state }: ControlFaceProps): ReactE
       <Text numberOfLines={2} className={`flex-1 ${valueClasses(empty)} ${state.compact ? 'text-center' : ''}`}>
         {text}
       </Text>
-      {!state.compact && <View className="mb-1 mr-1 h-2 w-2 rotate-45 border-b-2 border-r-2 border-muted-foreground" />}
+      {!state.compact && <View className="mb-1 mr-1 h-2 w-2 rotate-45 border-b-2 border-r-2 border-subtle" />}
     </View>
   );
 }

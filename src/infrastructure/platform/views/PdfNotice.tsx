@@ -6,7 +6,7 @@ export function PdfNotice({ failed }: { failed: boolean }): ReactElement {
   return (
     <View className="flex-1 items-center justify-center p-3">
       {failed ? (
-        <Text role="alert" className="text-center font-sans text-sm text-muted-foreground">
+        <Text role="alert" className="text-center font-inter text-sm text-subtle">
           This PDF could not be shown.
         </Text>
       ) : (

@@ -16,11 +16,11 @@ export function PickerSheet({ title, children, onClose }: PickerSheetProps): Rea
       <Pressable accessible={false} className="flex-1 bg-black/50" onPress={onClose} />
       <View className="bg-card" style={{ paddingBottom: bottom }} onAccessibilityEscape={onClose}>
         <View className="flex-row items-center border-b border-border pl-4">
-          <Text role="heading" numberOfLines={2} className="flex-1 font-sans text-base text-muted-foreground">
+          <Text role="heading" numberOfLines={2} className="flex-1 font-inter text-base text-subtle">
             {title}
           </Text>
           <Pressable role="button" onPress={onClose} className="min-h-12 justify-center px-4 active:opacity-70">
-            <Text className="font-semibold text-base text-primary">Done</Text>
+            <Text className="font-inter-semibold text-base text-info">Done</Text>
           </Pressable>
         </View>
         {children}

@@ -8,12 +8,12 @@ interface ControlState {
 export function frameClasses({ disabled, invalid, compact }: ControlState): string {
   return [
     'min-h-12 rounded-xl border bg-card',
-    invalid ? 'border-destructive' : 'border-input',
+    invalid ? 'border-danger' : 'border-input',
     compact ? 'px-1' : 'px-3',
     disabled ? 'opacity-50' : '',
   ].join(' ');
 }
 
 export function valueClasses(empty: boolean): string {
-  return `font-sans text-base ${empty ? 'text-muted-foreground' : 'text-foreground'}`;
+  return `font-inter text-base ${empty ? 'text-subtle' : 'text-foreground'}`;
 }
