@@ -11,6 +11,8 @@ export interface SyncControl {
   sync(): Promise<void>;
   /** The same, ignoring the back-off, and trying even when the device believes that it is offline. */
   retryNow(): Promise<void>;
+  /** Syncs now, and from now on whenever it should, until the result is called. */
+  keepSyncing(): Unsubscribe;
   activity(): SyncActivity;
   subscribe(listener: () => void): Unsubscribe;
 }

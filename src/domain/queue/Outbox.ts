@@ -32,7 +32,7 @@ export class Outbox {
     return new Date(this.clock.now()).toISOString();
   }
 
-  newLogId(): string {
+  newId(): string {
     return this.ids.uuid();
   }
 

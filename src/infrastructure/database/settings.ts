@@ -1,20 +1,11 @@
 import { eq } from 'drizzle-orm';
+import type { SyncPosition } from '../../domain/queue/syncPosition';
 import type { Queries } from './DeviceDatabase';
 import { settings } from './schema';
-
-export interface SyncPosition {
-  epoch: string;
-  cursor: string;
-  /** False until a first sync, or the one after a server restore, has reached its last page. */
-  complete: boolean;
-  /** About how many logs are still to come. */
-  remaining: number;
-}
 
 export interface KnownAccount {
   server_id: string;
   user_id: string;
-  full_name: string;
 }
 
 export interface Settings {

@@ -27,7 +27,7 @@ export class SaveDraft {
   }
 
   private async create(ledger: LogLedger, content: LogContent, copy_of: string | null): Promise<BoreLog> {
-    const id = this.outbox.newLogId();
+    const id = this.outbox.newId();
     const author = await ledger.actorOn(content.work_order_id);
     const draft = startDraft({ id, client_key: id, author_id: author.id, copy_of }, content, this.outbox.now());
     await this.outbox.queueNew(ledger, draft);

@@ -1,0 +1,86 @@
+import { LIMITS } from '../../../domain/limits';
+import type { PullPage, PullQuery } from '../../../domain/syncWire';
+import { Allowance } from '../domain/Allowance';
+import { countWaitingLogs } from '../domain/planBatch';
+import { recheckLog } from './recheckLog';
+import type { SyncContext } from './SyncContext';
+import type { SyncLedger } from './SyncLedger';
+
+/** Small, so that a backlog of news never delays the answer to a push. */
+const LOGS_WITH_A_PUSH = 50;
+
+/** Brings the server's changes, a page at a time. A page and its cursor commit together, so it can resume anywhere. */
+export class PullChanges {
+  /** In logs. */
+  private readonly allowance = new Allowance(1000, 10, LIMITS.logsPerPage);
+
+  constructor(private readonly context: SyncContext) {}
+
+  queryWithPush(since: string | undefined): PullQuery {
+    return { since, limit: Math.min(LOGS_WITH_A_PUSH, this.allowance.size) };
+  }
+
+  /** `first` is a page that came with a push. */
+  async run(first?: PullPage): Promise<void> {
+    const { store } = this.context;
+    const [position, outline] = await store.read(async ledger => [await ledger.position(), await ledger.outline()] as const);
+    const waitingLogs = countWaitingLogs(outline);
+    let page: PullPage | undefined = first ?? (await this.fetch(position?.cursor, waitingLogs));
+    while (page) {
+      const arrived: PullPage = page;
+      // The next page travels while this one is being stored.
+      const next: Promise<PullPage> | undefined = arrived.has_more ? this.fetch(arrived.cursor, waitingLogs) : undefined;
+      next?.catch(() => undefined);
+      await store.write(ledger => this.store(ledger, arrived));
+      page = await next;
+    }
+  }
+
+  private async fetch(since: string | undefined, waitingLogs: number): Promise<PullPage> {
+    const { backend, platform } = this.context;
+    const limit = this.allowance.size;
+    const startedAt = platform.clock.now();
+    try {
+      const page = await backend.pull({ since, limit }, waitingLogs);
+      if (page.has_more) {
+        this.allowance.succeeded(limit, platform.clock.now() - startedAt);
+      }
+      return page;
+    } catch (error) {
+      if (platform.network.isOn()) {
+        this.allowance.failed(limit);
+      }
+      throw error;
+    }
+  }
+
+  private async store(ledger: SyncLedger, page: PullPage): Promise<void> {
+    const { outbox, platform } = this.context;
+    const before = await ledger.position();
+    const restored = before !== null && before.epoch !== page.epoch;
+    if (restored) {
+      await ledger.beginRecheck();
+    }
+    await ledger.storePage(page);
+    const rechecking = restored || before?.rechecking === true;
+    await ledger.savePosition({
+      epoch: page.epoch,
+      cursor: page.cursor,
+      complete: !page.has_more || (before?.complete === true && !restored),
+      remaining: page.remaining ?? 0,
+      rechecking: rechecking && page.has_more,
+    });
+    if (page.has_more) {
+      return;
+    }
+    for (let logs = rechecking ? await ledger.takeRechecks() : []; logs.length > 0; logs = await ledger.takeRechecks()) {
+      for (const log of logs) {
+        await recheckLog(ledger, outbox, log);
+      }
+    }
+    for (const { bore_log_id, version } of page.owed_pdfs ?? []) {
+      await outbox.queuePdf(ledger, bore_log_id, version, false);
+    }
+    await ledger.markSynced(platform.clock.now());
+  }
+}

@@ -1,0 +1,65 @@
+import { isEditable, type BoreLog } from '../../../domain/boreLog';
+import { contentOf, sameContent } from '../../../domain/logContent';
+import { looksTheSame, upsertOf, type Outbox } from '../../../domain/queue/Outbox';
+import { isFieldWork, writesOf, type StatusPayload } from '../../../domain/queue/syncItem';
+import { findProblems } from '../../../domain/validation';
+import { listChanges, notApplied, NOTICES, typedIn } from '../domain/noticeTexts';
+import { Rescue } from './Rescue';
+import type { SyncLedger } from './SyncLedger';
+
+/** The submit that sends a log back to review, unless its author was still working on it. */
+function resubmission(log: BoreLog): StatusPayload | undefined {
+  const untouched = log.events.some(event => event.action === 'reject' && event.at === log.updated_at);
+  const wasSent = !isEditable(log.status) || (log.status === 'rejected' && untouched);
+  return wasSent && Object.keys(findProblems(log)).length === 0
+    ? { action: 'submit', signature: log.author_signature ?? undefined, confirm_overage: true }
+    : undefined;
+}
+
+/** Whether the server's log has everything that happened to ours. Draft edits leave no trail, so never for those. */
+function descendsFrom(server: BoreLog, ours: BoreLog): boolean {
+  return !isEditable(ours.status) && server.version >= ours.version && ours.events.every((event, at) => server.events[at]?.at === event.at);
+}
+
+/** After a server restore: squares one log, as this device had it confirmed `before`, with what the server has now. */
+export async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: BoreLog): Promise<void> {
+  const { confirmed: server, working, shown, items } = await ledger.hold(before.id);
+  const writes = writesOf(items);
+  const [head] = writes;
+  const rescue = new Rescue(ledger, outbox);
+  const ours = working ?? before;
+  const intact = server !== undefined && (looksTheSame(server, before) || descendsFrom(server, before));
+
+  if (intact || before.author_id !== (await ledger.actorOn(null)).id || (working && !shown)) {
+    // Revisions start over with a restore, so a base holds only where the log is the one that was seen. 0 is stale.
+    if (head) {
+      const holds = server && looksTheSame(server, before) && head.revision === before.revision;
+      await ledger.updateItems([head.id], { revision: holds ? server.revision : 0 });
+    }
+    return;
+  }
+
+  await ledger.removeItems(writes.map(item => item.id));
+  await ledger.releaseWorking([before.id]);
+  const decisions = writes.filter(item => !isFieldWork(item));
+  if (decisions[0]) {
+    await rescue.tell(ours, notApplied(decisions[0], 'The server was restored from a backup.'), typedIn(decisions));
+  }
+  const submit = resubmission(ours);
+  if (!server) {
+    const orderLost = ours.work_order_id !== null && !(await ledger.hasOrder(ours.work_order_id));
+    await rescue.sendAnew(orderLost ? { ...ours, work_order_id: null } : ours, ours.id, orderLost ? undefined : submit);
+    return orderLost ? rescue.tell(ours, NOTICES.orderLostInRestore) : undefined;
+  }
+  if (isEditable(server.status) && (server.updated_at < before.updated_at || sameContent(server, before))) {
+    const edited = { ...server, ...contentOf(ours) };
+    await outbox.queue(ledger, await ledger.hold(ours.id), server, upsertOf(edited), edited);
+    if (submit && server.updated_at < ours.updated_at) {
+      await outbox.queue(ledger, await ledger.hold(ours.id), edited, { op: 'status_change', payload: submit }, await rescue.submitted(edited, submit));
+    }
+  } else if (!sameContent(server, ours)) {
+    await (ours.version > server.version
+      ? rescue.tell(ours, NOTICES.correctionLostInRestore, listChanges(server, ours).join('\n'))
+      : rescue.keepAsCopy(ours, NOTICES.editLostInRestore));
+  }
+}
