@@ -1,2 +1,6 @@
 export { SyncStatusScreen } from './screens/SyncStatusScreen';
 export { HeldWorkScreen } from './screens/HeldWorkScreen';
+export { DeleteLockSheet } from './components/DeleteLockSheet';
+export { HomeActions } from './components/HomeActions';
+export { HomeNotices } from './components/HomeNotices';
+export { usePendingCount, useSyncOnFocus } from './hooks/useQueue';
