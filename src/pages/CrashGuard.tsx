@@ -5,7 +5,11 @@ import { explain } from '../domain/explain';
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <EmptyState glyph={CircleAlertIcon} title="This screen stopped working" detail={`Your saved logs are safe. ${explain(error)}`}>
+    <EmptyState
+      glyph={CircleAlertIcon}
+      title="This screen stopped working"
+      detail={`Your saved logs are safe. ${explain(error)}`}
+    >
       <Button label="Try again" onPress={resetErrorBoundary} />
     </EmptyState>
   );

@@ -19,7 +19,11 @@ export interface WorkspaceParts {
   backend: BackendApi;
 }
 
-export function registerAccess(device: Services, transport: AxiosAdapter | undefined, assemble: (parts: WorkspaceParts) => Workspace<Services>): void {
+export function registerAccess(
+  device: Services,
+  transport: AxiosAdapter | undefined,
+  assemble: (parts: WorkspaceParts) => Workspace<Services>,
+): void {
   const platform = device.get(PLATFORM);
   const databases = device.get(DeviceDatabases);
   const open: OpenWorkspace<Services> = async ({ server_id, user_id }, session, url) => {
@@ -34,5 +38,9 @@ export function registerAccess(device: Services, transport: AxiosAdapter | undef
       },
     };
   };
-  device.provide(ACCESS, () => new AccessControl(platform, new StoredDeviceRecords(databases, platform.ids), new HttpFrontDoor(transport), open));
+  device.provide(
+    ACCESS,
+    () =>
+      new AccessControl(platform, new StoredDeviceRecords(databases, platform.ids), new HttpFrontDoor(transport), open),
+  );
 }

@@ -23,5 +23,8 @@ export function registerSync(services: Services): void {
   const pdfs = new UploadPdfs(context, () => services.get(LOG_PDF_MAKER));
   services.provide(SYNC, () => new SyncEngine(context, new PushWrites(context), new PullChanges(context), pdfs));
   services.provide(DrizzleQueueView, () => new DrizzleQueueView(services.get(DeviceDatabase)));
-  services.provide(HeldWork, () => new HeldWork(context, new StoredOtherUsers(services.get(DeviceDatabases), services.get(ACCOUNT))));
+  services.provide(
+    HeldWork,
+    () => new HeldWork(context, new StoredOtherUsers(services.get(DeviceDatabases), services.get(ACCOUNT))),
+  );
 }

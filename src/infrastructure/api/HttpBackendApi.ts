@@ -6,7 +6,15 @@ import { SessionEndedError, type ApiCall, type BackendApi, type PdfUpload } from
 import type { IdSource } from '../../domain/ports/platform';
 import type { SessionKeeper } from '../../domain/ports/sessionKeeper';
 import { Refusal } from '../../domain/refusal';
-import { pullPageSchema, pushReplySchema, WAITING_HEADER, type PullPage, type PullQuery, type PushReply, type PushRequest } from '../../domain/syncWire';
+import {
+  pullPageSchema,
+  pushReplySchema,
+  WAITING_HEADER,
+  type PullPage,
+  type PullQuery,
+  type PushReply,
+  type PushRequest,
+} from '../../domain/syncWire';
 import { gzipBody } from './gzipBody';
 import { readReply, ServerLink, type ServerAddress } from './ServerLink';
 
@@ -32,7 +40,10 @@ export class HttpBackendApi implements BackendApi {
     const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip', [WAITING_HEADER]: waitingLogs };
     const data = gzipBody(JSON.stringify(request));
     const reply = await this.send({ method: 'POST', url: '/sync/push', headers, data }, [401, 403]);
-    return readReply(pushReplySchema.refine(({ outcomes }) => outcomes.length === request.writes.length), reply);
+    return readReply(
+      pushReplySchema.refine(({ outcomes }) => outcomes.length === request.writes.length),
+      reply,
+    );
   }
 
   async pull(query: PullQuery, waitingLogs: number): Promise<PullPage> {
@@ -40,7 +51,10 @@ export class HttpBackendApi implements BackendApi {
     return readReply(pullPageSchema, await this.send(request, [401, 403]));
   }
 
-  async uploadPdf({ writeId, logId, version, regenerate, bytes }: PdfUpload, waitingLogs: number): Promise<PdfDocument> {
+  async uploadPdf(
+    { writeId, logId, version, regenerate, bytes }: PdfUpload,
+    waitingLogs: number,
+  ): Promise<PdfDocument> {
     const request = {
       method: 'PUT',
       url: `/bore-logs/${logId}/pdfs`,
@@ -53,11 +67,20 @@ export class HttpBackendApi implements BackendApi {
   }
 
   async downloadPdf(id: string): Promise<Uint8Array> {
-    return new Uint8Array((await this.send({ url: `/pdfs/${id}`, responseType: 'arraybuffer' }, [401, 403])) as ArrayBuffer);
+    return new Uint8Array(
+      (await this.send({ url: `/pdfs/${id}`, responseType: 'arraybuffer' }, [401, 403])) as ArrayBuffer,
+    );
   }
 
-  async call<Reply extends z.ZodType>({ method, path, body, reply, writeId }: ApiCall<Reply>): Promise<z.output<Reply>> {
-    const write = method === 'GET' ? {} : { data: body ?? {}, headers: { 'Idempotency-Key': writeId ?? this.ids.uuid() } };
+  async call<Reply extends z.ZodType>({
+    method,
+    path,
+    body,
+    reply,
+    writeId,
+  }: ApiCall<Reply>): Promise<z.output<Reply>> {
+    const write =
+      method === 'GET' ? {} : { data: body ?? {}, headers: { 'Idempotency-Key': writeId ?? this.ids.uuid() } };
     // Here a 403 may only mean that the user is no longer an administrator.
     return readReply(reply, await this.send({ method, url: path, ...write }, [401]));
   }

@@ -25,7 +25,11 @@ export class ServerLink {
     private readonly server: ServerAddress,
     accessToken?: () => string,
   ) {
-    this.http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, ...(server.transport && { adapter: server.transport }) });
+    this.http = axios.create({
+      timeout: TIMEOUT_MS,
+      validateStatus: null,
+      ...(server.transport && { adapter: server.transport }),
+    });
     this.http.interceptors.request.use(request => {
       request.baseURL = server.url();
       if (accessToken) {
@@ -51,7 +55,9 @@ export class ServerLink {
       );
     }
     if (answeredBy !== (this.server.serverId ?? answeredBy)) {
-      throw new UnreachableError('A different server is at this address. Your work is kept for the server that it belongs to.');
+      throw new UnreachableError(
+        'A different server is at this address. Your work is kept for the server that it belongs to.',
+      );
     }
     if (response.status !== 200) {
       const body: unknown = request.responseType === 'arraybuffer' ? parseBytes(response.data) : response.data;
@@ -74,7 +80,9 @@ export class ServerLink {
       return await this.http.request({ ...request, signal: deadline.signal });
     } catch (error) {
       const timedOut = deadline.signal.aborted || (axios.isAxiosError(error) && error.code === 'ECONNABORTED');
-      throw new UnreachableError(timedOut ? 'The server did not answer within 20 seconds.' : 'The server could not be reached.');
+      throw new UnreachableError(
+        timedOut ? 'The server did not answer within 20 seconds.' : 'The server could not be reached.',
+      );
     } finally {
       clearTimeout(timer);
       this.underWay.delete(deadline);

@@ -22,7 +22,15 @@ export interface DeviceOptions {
   manualSync?: boolean;
 }
 
-const FEATURES = [registerSync, registerBoreLogs, registerReview, registerWorkOrders, registerDocuments, registerProduction, registerAdmin];
+const FEATURES = [
+  registerSync,
+  registerBoreLogs,
+  registerReview,
+  registerWorkOrders,
+  registerDocuments,
+  registerProduction,
+  registerAdmin,
+];
 
 /** The composition root. It holds no global state, so a test can build as many devices as it likes. */
 export function createDevice(platform: DevicePlatform, { transport, manualSync }: DeviceOptions = {}): Services {

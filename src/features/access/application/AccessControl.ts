@@ -94,7 +94,9 @@ export class AccessControl<Scope> {
   async moveServer(typed: string): Promise<void> {
     const url = readServerAddress(typed, this.platform.allowsPlainHttp);
     if ((await this.door.serverIdAt(url)) !== this.active?.session.server_id) {
-      throw invalidInput({ server: 'That is a different server. Sign out to use it; your unsent work stays here for this one.' });
+      throw invalidInput({
+        server: 'That is a different server. Sign out to use it; your unsent work stays here for this one.',
+      });
     }
     await this.remember(url);
   }
@@ -118,8 +120,13 @@ export class AccessControl<Scope> {
     }
   }
 
-  private async enter(path: EntryPath, schema: z.ZodType<object>, { server, ...input }: { server?: string }): Promise<void> {
-    const url = this.platform.fixedServerUrl ?? readServerAddress(server ?? this.address, this.platform.allowsPlainHttp);
+  private async enter(
+    path: EntryPath,
+    schema: z.ZodType<object>,
+    { server, ...input }: { server?: string },
+  ): Promise<void> {
+    const url =
+      this.platform.fixedServerUrl ?? readServerAddress(server ?? this.address, this.platform.allowsPlainHttp);
     const body = parseOrRefuse(schema, { ...input, device_id: this.deviceId, device_name: this.platform.deviceName });
     const session = await this.door.enter(url, path, body).catch((error: unknown) => {
       const denied = error instanceof Refusal && (error.status === 401 || error.status === 403);

@@ -28,4 +28,8 @@ export interface Workspace<Scope> {
   stop: Unsubscribe;
 }
 
-export type OpenWorkspace<Scope> = (account: AccountKey, session: SessionKeeper, serverUrl: () => string) => Promise<Workspace<Scope>>;
+export type OpenWorkspace<Scope> = (
+  account: AccountKey,
+  session: SessionKeeper,
+  serverUrl: () => string,
+) => Promise<Workspace<Scope>>;

@@ -31,7 +31,10 @@ export function Doorway({ title, subtitle, children }: DoorwayProps): ReactEleme
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="w-full max-w-md grow justify-center gap-4 self-center p-6">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="w-full max-w-md grow justify-center gap-4 self-center p-6"
+        >
           <View aria-hidden>
             <BoreMark />
           </View>

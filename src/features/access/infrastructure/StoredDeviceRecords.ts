@@ -29,7 +29,9 @@ export class StoredDeviceRecords implements DeviceRecords {
 
   async welcome({ server_id, user }: Session): Promise<void> {
     const account = { server_id, user_id: user.id };
-    await (await this.databases.shared()).write(async queries => {
+    await (
+      await this.databases.shared()
+    ).write(async queries => {
       const known = (await readSetting(queries, 'accounts')) ?? [];
       const others = known.filter(other => other.server_id !== server_id || other.user_id !== user.id);
       await writeSetting(queries, 'accounts', [...others, account]);

@@ -10,13 +10,41 @@ export function SignInScreen(): ReactElement {
   return (
     <Doorway title="Bore Log Field" subtitle="Use the account that your office gave you.">
       {ended && !submit.problem && (
-        <Banner tone="warning" title={NOT_AUTHORIZED} message="The server ended your session. Any unsent work is still on this device." />
+        <Banner
+          tone="warning"
+          title={NOT_AUTHORIZED}
+          message="The server ended your session. Any unsent work is still on this device."
+        />
       )}
       {asksForServer && (
-        <TextField label="Server address" inputMode="url" placeholder="logs.example.com" value={values.server} onChangeText={setValue('server')} error={submit.fields.server} {...exact} />
+        <TextField
+          label="Server address"
+          inputMode="url"
+          placeholder="logs.example.com"
+          value={values.server}
+          onChangeText={setValue('server')}
+          error={submit.fields.server}
+          {...exact}
+        />
       )}
-      <TextField label="E-mail" keyboardType="email-address" autoComplete="username" value={values.email} onChangeText={setValue('email')} error={submit.fields.email} {...exact} />
-      <TextField label="Password" secureTextEntry autoComplete="current-password" value={values.password} onChangeText={setValue('password')} error={submit.fields.password} {...exact} />
+      <TextField
+        label="E-mail"
+        keyboardType="email-address"
+        autoComplete="username"
+        value={values.email}
+        onChangeText={setValue('email')}
+        error={submit.fields.email}
+        {...exact}
+      />
+      <TextField
+        label="Password"
+        secureTextEntry
+        autoComplete="current-password"
+        value={values.password}
+        onChangeText={setValue('password')}
+        error={submit.fields.password}
+        {...exact}
+      />
       {Object.keys(submit.fields).length === 0 && <Problem message={submit.problem} />}
       <Button label="Sign in" busy={submit.busy} onPress={submit.run} />
     </Doorway>

@@ -10,7 +10,10 @@ export function StartFailedScreen({ problem, locked }: { problem: string; locked
   const retry = useAction(() => access.start());
   const startAfresh = useAction(() => access.startAfresh());
   return (
-    <Doorway title="Your logs could not be opened" subtitle="Nothing on this device was changed. If it has just restarted, unlock it and try again.">
+    <Doorway
+      title="Your logs could not be opened"
+      subtitle="Nothing on this device was changed. If it has just restarted, unlock it and try again."
+    >
       <Problem message={problem} />
       <Button label="Try again" busy={retry.busy} onPress={retry.run} />
       {locked && <Button kind="quiet" label="It keeps failing" onPress={() => setAsking(true)} />}

@@ -22,7 +22,13 @@ export function DeleteDraftSheet({ logId, onClose, onDeleted }: DeleteDraftSheet
   if (log?.status !== 'draft') {
     return (
       <Sheet title="Delete this draft?" onClose={onClose}>
-        {held.data ? <AppText>{log ? 'Only a draft can be deleted, and this log is no longer one.' : 'This draft is already gone.'}</AppText> : <Unloaded query={held} />}
+        {held.data ? (
+          <AppText>
+            {log ? 'Only a draft can be deleted, and this log is no longer one.' : 'This draft is already gone.'}
+          </AppText>
+        ) : (
+          <Unloaded query={held} />
+        )}
       </Sheet>
     );
   }

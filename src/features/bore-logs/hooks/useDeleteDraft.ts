@@ -7,7 +7,10 @@ import { useHeldLog } from '../../../infrastructure/react/useHeldLog';
 import { SYNC } from '../../../infrastructure/tokens';
 import { DeleteDraft } from '../application/DeleteDraft';
 
-export function useDeleteDraft(logId: string, onDeleted: () => void): { held: UseQueryResult<HeldLog>; remove: Action<[BoreLog]> } {
+export function useDeleteDraft(
+  logId: string,
+  onDeleted: () => void,
+): { held: UseQueryResult<HeldLog>; remove: Action<[BoreLog]> } {
   const deleteDraft = useService(DeleteDraft);
   const sync = useService(SYNC);
   const remove = useAction(async (draft: BoreLog) => {

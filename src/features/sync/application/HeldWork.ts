@@ -35,7 +35,9 @@ export class HeldWork {
   async list(): Promise<HeldQueue[]> {
     const queues: HeldQueue[] = [];
     for (const owner of await this.disabledUsers()) {
-      const queue = await (await this.others.storeOf(owner.id)).read(async ledger => {
+      const queue = await (
+        await this.others.storeOf(owner.id)
+      ).read(async ledger => {
         const held: HeldQueue = { owner, logs: [], othersWaiting: 0 };
         for (const logId of byLog(await ledger.outline()).keys()) {
           const { shown, items } = await ledger.hold(logId);

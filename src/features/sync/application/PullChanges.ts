@@ -23,13 +23,17 @@ export class PullChanges {
   /** `first` is a page that came with a push. */
   async run(first?: PullPage): Promise<void> {
     const { store } = this.context;
-    const [position, outline] = await store.read(async ledger => [await ledger.position(), await ledger.outline()] as const);
+    const [position, outline] = await store.read(
+      async ledger => [await ledger.position(), await ledger.outline()] as const,
+    );
     const waitingLogs = countWaitingLogs(outline);
     let page: PullPage | undefined = first ?? (await this.fetch(position?.cursor, waitingLogs));
     while (page) {
       const arrived: PullPage = page;
       // The next page travels while this one is being stored.
-      const next: Promise<PullPage> | undefined = arrived.has_more ? this.fetch(arrived.cursor, waitingLogs) : undefined;
+      const next: Promise<PullPage> | undefined = arrived.has_more
+        ? this.fetch(arrived.cursor, waitingLogs)
+        : undefined;
       next?.catch(() => undefined);
       await store.write(ledger => this.store(ledger, arrived));
       page = await next;
@@ -73,7 +77,11 @@ export class PullChanges {
     if (page.has_more) {
       return;
     }
-    for (let logs = rechecking ? await ledger.takeRechecks() : []; logs.length > 0; logs = await ledger.takeRechecks()) {
+    for (
+      let logs = rechecking ? await ledger.takeRechecks() : [];
+      logs.length > 0;
+      logs = await ledger.takeRechecks()
+    ) {
       for (const log of logs) {
         await recheckLog(ledger, outbox, log);
       }

@@ -27,7 +27,14 @@ interface Batch {
 
 function toWire({ id, op, record_id, version, revision, after, payload }: SyncItem): PushWrite {
   const base = after === null ? { revision } : { after };
-  return { id, op: op as PushWrite['op'], log_id: record_id, version, ...base, body: { ...payload, before: undefined } };
+  return {
+    id,
+    op: op as PushWrite['op'],
+    log_id: record_id,
+    version,
+    ...base,
+    body: { ...payload, before: undefined },
+  };
 }
 
 /** Each log's edits and submits, up to its first decision. */
@@ -69,7 +76,12 @@ export class PushWrites {
   }
 
   /** Freezes the next batch on disk before any of it leaves the device. */
-  private async claim(ledger: SyncLedger, options: PushOptions, tried: Set<string>, mostBytes: number): Promise<Batch | null> {
+  private async claim(
+    ledger: SyncLedger,
+    options: PushOptions,
+    tried: Set<string>,
+    mostBytes: number,
+  ): Promise<Batch | null> {
     const outline = await ledger.outline();
     const now = this.context.platform.clock.now();
     const plan = planBatch(

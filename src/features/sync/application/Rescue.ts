@@ -14,7 +14,14 @@ export class Rescue {
 
   async tell(log: BoreLog, text: NoticeText, typed: string | null = null, copyId: string | null = null): Promise<void> {
     const created_at = Date.parse(this.outbox.now());
-    await this.ledger.addNotice({ id: this.outbox.newId(), record_id: log.id, copy_id: copyId, ...text, typed, created_at });
+    await this.ledger.addNotice({
+      id: this.outbox.newId(),
+      record_id: log.id,
+      copy_id: copyId,
+      ...text,
+      typed,
+      created_at,
+    });
   }
 
   /** The server has its own version of the log, so this one becomes a draft marked as a copy. */
@@ -28,14 +35,21 @@ export class Rescue {
   async sendAnew(log: BoreLog, id: string, submit: StatusPayload | undefined): Promise<void> {
     const draft = await this.redraft(log, id);
     if (submit) {
-      await this.outbox.queueNew(this.ledger, await this.submitted(draft, submit), [{ op: 'status_change', payload: submit }]);
+      await this.outbox.queueNew(this.ledger, await this.submitted(draft, submit), [
+        { op: 'status_change', payload: submit },
+      ]);
     } else {
       await this.outbox.queueNew(this.ledger, draft);
     }
   }
 
   async submitted(log: BoreLog, submit: StatusPayload): Promise<BoreLog> {
-    return applyStatusChange(log, await this.ledger.actorOn(log.work_order_id), { ...submit, version: log.version }, this.outbox.now());
+    return applyStatusChange(
+      log,
+      await this.ledger.actorOn(log.work_order_id),
+      { ...submit, version: log.version },
+      this.outbox.now(),
+    );
   }
 
   private async redraft(log: BoreLog, id: string): Promise<BoreLog> {

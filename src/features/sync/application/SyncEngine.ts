@@ -126,7 +126,10 @@ export class SyncEngine implements SyncControl {
     } else {
       await this.pull.run();
     }
-    if (position && (position.rechecking || position.epoch !== (await store.read(ledger => ledger.position()))?.epoch)) {
+    if (
+      position &&
+      (position.rechecking || position.epoch !== (await store.read(ledger => ledger.position()))?.epoch)
+    ) {
       // The server was restored, and the pull has queued whatever it lacks.
       await this.push.run({ ignoreBackoff: true });
     }
@@ -141,7 +144,10 @@ export class SyncEngine implements SyncControl {
     const now = platform.clock.now();
     const retries = (await store.read(ledger => ledger.outline())).map(item => waitBeforeTry(item, now));
     // A little late rather than early, since a timer can fire just before the clock says that an item is due.
-    return [...retries, backoffAfter(this.failuresInARow)].reduce((least, wait) => (wait > 0 ? Math.min(least, wait + 20) : least), SYNC_INTERVAL_MS);
+    return [...retries, backoffAfter(this.failuresInARow)].reduce(
+      (least, wait) => (wait > 0 ? Math.min(least, wait + 20) : least),
+      SYNC_INTERVAL_MS,
+    );
   }
 
   private guardUnsentWork(): Unsubscribe {

@@ -59,7 +59,10 @@ export class UploadPdfs {
     try {
       const bytes = await this.maker().make(logId, version);
       const waitingLogs = countWaitingLogs(await store.read(ledger => ledger.outline()));
-      const document = await backend.uploadPdf({ writeId, logId, version, regenerate: payload.regenerate, bytes }, waitingLogs);
+      const document = await backend.uploadPdf(
+        { writeId, logId, version, regenerate: payload.regenerate, bytes },
+        waitingLogs,
+      );
       await store.write(async ledger => {
         await ledger.removeItems([writeId]);
         if ((await ledger.hold(logId)).confirmed) {

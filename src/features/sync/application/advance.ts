@@ -8,18 +8,36 @@ import type { SyncLedger } from './SyncLedger';
 export async function advance(ledger: LogLedger, items: readonly SyncItem[], event: ItemEvent): Promise<void> {
   const alike = new Map<string, SyncItem[]>();
   for (const item of items) {
-    const key = JSON.stringify([item.state, item.attempts, item.last_error, item.refused_fields, item.attempts && item.next_try_at]);
-    alike.set(key, alike.get(key) ?? []).get(key)?.push(item);
+    const key = JSON.stringify([
+      item.state,
+      item.attempts,
+      item.last_error,
+      item.refused_fields,
+      item.attempts && item.next_try_at,
+    ]);
+    alike
+      .set(key, alike.get(key) ?? [])
+      .get(key)
+      ?.push(item);
   }
   for (const group of alike.values()) {
     const [{ state, attempts, last_error, next_try_at, frozen, in_doubt, refused_fields }] = group as [SyncItem];
-    const progress = progressAfter({ state, attempts, last_error, next_try_at, frozen, in_doubt, refused_fields }, event);
-    await ledger.updateItems(group.map(item => item.id), progress);
+    const progress = progressAfter(
+      { state, attempts, last_error, next_try_at, frozen, in_doubt, refused_fields },
+      event,
+    );
+    await ledger.updateItems(
+      group.map(item => item.id),
+      progress,
+    );
   }
 }
 
 /** The items as they stand now. One may have left the queue since it was chosen. */
-export async function reread(ledger: LogLedger, chosen: readonly Pick<SyncItem, 'id' | 'record_id'>[]): Promise<SyncItem[]> {
+export async function reread(
+  ledger: LogLedger,
+  chosen: readonly Pick<SyncItem, 'id' | 'record_id'>[],
+): Promise<SyncItem[]> {
   const items = new Map((await ledger.itemsOf(chosen.map(item => item.record_id))).map(item => [item.id, item]));
   return chosen.flatMap(({ id }) => items.get(id) ?? []);
 }

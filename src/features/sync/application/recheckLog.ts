@@ -18,7 +18,11 @@ function resubmission(log: BoreLog): StatusPayload | undefined {
 
 /** Whether the server's log has everything that happened to ours. Draft edits leave no trail, so never for those. */
 function descendsFrom(server: BoreLog, ours: BoreLog): boolean {
-  return !isEditable(ours.status) && server.version >= ours.version && ours.events.every((event, at) => server.events[at]?.at === event.at);
+  return (
+    !isEditable(ours.status) &&
+    server.version >= ours.version &&
+    ours.events.every((event, at) => server.events[at]?.at === event.at)
+  );
 }
 
 /** After a server restore: squares one log, as this device had it confirmed `before`, with what the server has now. */
@@ -55,7 +59,13 @@ export async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: Bor
     const edited = { ...server, ...contentOf(ours) };
     await outbox.queue(ledger, await ledger.hold(ours.id), server, upsertOf(edited), edited);
     if (submit && server.updated_at < ours.updated_at) {
-      await outbox.queue(ledger, await ledger.hold(ours.id), edited, { op: 'status_change', payload: submit }, await rescue.submitted(edited, submit));
+      await outbox.queue(
+        ledger,
+        await ledger.hold(ours.id),
+        edited,
+        { op: 'status_change', payload: submit },
+        await rescue.submitted(edited, submit),
+      );
     }
   } else if (!sameContent(server, ours)) {
     await (ours.version > server.version

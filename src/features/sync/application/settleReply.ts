@@ -9,7 +9,9 @@ import type { SyncLedger } from './SyncLedger';
 
 /** The server leaves out the stations that it has just been sent. */
 function wholeRecords(sent: readonly SyncItem[], { records }: PushReply): PackedLog[] {
-  const sentStations = new Map(sent.flatMap(item => (item.op === 'upsert' ? [[item.record_id, item.payload.stations]] : [])));
+  const sentStations = new Map(
+    sent.flatMap(item => (item.op === 'upsert' ? [[item.record_id, item.payload.stations]] : [])),
+  );
   return records.map(record => {
     const stations = record.stations ?? sentStations.get(record.id);
     if (stations === undefined) {
@@ -23,7 +25,12 @@ function wholeRecords(sent: readonly SyncItem[], { records }: PushReply): Packed
  * Stores what the server said of a batch. An item leaves the queue in the same transaction that stores
  * the server's copy of its log. Says whether the batch's logs now have other writes ready to go.
  */
-export async function settleReply(ledger: SyncLedger, context: SyncContext, sent: readonly SyncItem[], reply: PushReply): Promise<boolean> {
+export async function settleReply(
+  ledger: SyncLedger,
+  context: SyncContext,
+  sent: readonly SyncItem[],
+  reply: PushReply,
+): Promise<boolean> {
   const outcomes = new Map<string, PushOutcome | undefined>(sent.map((item, at) => [item.id, reply.outcomes[at]]));
   const logIds = [...byLog(sent).keys()];
   const records = wholeRecords(sent, reply);
@@ -49,7 +56,11 @@ export async function settleReply(ledger: SyncLedger, context: SyncContext, sent
     }
     if (outcome) {
       setbacks.push([logId, outcome]);
-      await advance(ledger, chain.slice(done.length + 1).filter(item => item.state === 'sending'), { type: 'release' });
+      await advance(
+        ledger,
+        chain.slice(done.length + 1).filter(item => item.state === 'sending'),
+        { type: 'release' },
+      );
     }
     more ||= next !== undefined;
   }

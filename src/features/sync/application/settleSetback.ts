@@ -22,7 +22,12 @@ export function queuedSubmit(writes: readonly SyncItem[]): StatusPayload | undef
 }
 
 /** Deals with the write at the head of a log's queue, which the server has just declined. */
-export async function settleSetback(ledger: LogLedger, { outbox, platform }: SyncContext, logId: string, { status, error }: PushOutcome): Promise<void> {
+export async function settleSetback(
+  ledger: LogLedger,
+  { outbox, platform }: SyncContext,
+  logId: string,
+  { status, error }: PushOutcome,
+): Promise<void> {
   const { working, confirmed, items } = await ledger.hold(logId);
   const writes = writesOf(items);
   const [head] = writes as [SyncItem];
@@ -63,7 +68,11 @@ export async function settleSetback(ledger: LogLedger, { outbox, platform }: Syn
   }
   if (status === 404 && isFieldWork(head)) {
     const id = outbox.newId();
-    await rescue.sendAnew(log, id, log.status === 'draft' || log.status === 'rejected' ? undefined : queuedSubmit(writes));
+    await rescue.sendAnew(
+      log,
+      id,
+      log.status === 'draft' || log.status === 'rejected' ? undefined : queuedSubmit(writes),
+    );
     await rescue.tell(log, NOTICES.moved, null, id);
     return dropDecisions(NOTICES.moved.title);
   }

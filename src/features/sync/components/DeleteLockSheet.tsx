@@ -8,7 +8,9 @@ export function DeleteLockSheet({ items, onClose }: { items: SyncItem[]; onClose
   const retry = useRetryNow();
   return (
     <Sheet title={DELETE_LOCK_MESSAGE} onClose={onClose}>
-      <AppText>This device has work on this log that the server does not. You can delete the draft once it has synced.</AppText>
+      <AppText>
+        This device has work on this log that the server does not. You can delete the draft once it has synced.
+      </AppText>
       <Tracker items={items} />
       <Button label="Retry now" glyph={RefreshCwIcon} busy={retry.busy} onPress={retry.run} />
     </Sheet>

@@ -1,6 +1,17 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText, CircleUserIcon, CloudCheckIcon, CloudOffIcon, CloudUploadIcon, Icon, IconButton, inkOn, TINTS, type AppTextProps } from '../../../components';
+import {
+  AppText,
+  CircleUserIcon,
+  CloudCheckIcon,
+  CloudOffIcon,
+  CloudUploadIcon,
+  Icon,
+  IconButton,
+  inkOn,
+  TINTS,
+  type AppTextProps,
+} from '../../../components';
 import { counted } from '../../../domain/plural';
 import { useNavigator } from '../../../infrastructure/react/routes';
 import { useIsOnline } from '../../../infrastructure/react/useDeviceState';

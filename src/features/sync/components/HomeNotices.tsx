@@ -15,9 +15,18 @@ export function FirstSyncBanner(): ReactElement | null {
   if (position === undefined || position?.complete) {
     return null;
   }
-  const progress = position?.remaining ? `About ${counted(position.remaining, 'log')} still to come.` : 'Your work orders and logs are on their way.';
+  const progress = position?.remaining
+    ? `About ${counted(position.remaining, 'log')} still to come.`
+    : 'Your work orders and logs are on their way.';
   const holdUp = online ? problem : 'It carries on when there is a connection.';
-  return <Banner tone="info" glyph={RefreshCwIcon} title="Still downloading" message={`${progress} ${holdUp ?? 'You can work meanwhile.'}`} />;
+  return (
+    <Banner
+      tone="info"
+      glyph={RefreshCwIcon}
+      title="Still downloading"
+      message={`${progress} ${holdUp ?? 'You can work meanwhile.'}`}
+    />
+  );
 }
 
 export function NoticeBanners(): ReactElement {
@@ -30,7 +39,13 @@ export function NoticeBanners(): ReactElement {
         const which = heading && `${roster.orderLabel(heading.work_order_id)} · ${spellHeading(heading)}`;
         return (
           <Banner key={id} tone="warning" title={title} message={[which, message, typed].filter(Boolean).join('\n')}>
-            {heading && <Button kind="secondary" label={copy_id ? 'Open your copy' : 'Open the log'} onPress={() => navigator.navigate('Log', { id: copy_id ?? record_id })} />}
+            {heading && (
+              <Button
+                kind="secondary"
+                label={copy_id ? 'Open your copy' : 'Open the log'}
+                onPress={() => navigator.navigate('Log', { id: copy_id ?? record_id })}
+              />
+            )}
             <Button kind="secondary" label="Dismiss" onPress={() => dismiss.run(id)} />
           </Banner>
         );
@@ -46,8 +61,19 @@ export function HeldWorkBanners(): ReactElement {
   return (
     <>
       {held.data?.map(({ owner, logs, othersWaiting }) => (
-        <Banner key={owner.id} tone="warning" glyph={LockIcon} title={`${counted(logs.length + othersWaiting, 'log')} held on this device`} message={`${owner.full_name} was disabled before this work could sync.`}>
-          <Button kind="secondary" label="See held logs" spokenLabel={`See held logs of ${owner.full_name}`} onPress={() => navigator.navigate('HeldWork', { user: owner.id })} />
+        <Banner
+          key={owner.id}
+          tone="warning"
+          glyph={LockIcon}
+          title={`${counted(logs.length + othersWaiting, 'log')} held on this device`}
+          message={`${owner.full_name} was disabled before this work could sync.`}
+        >
+          <Button
+            kind="secondary"
+            label="See held logs"
+            spokenLabel={`See held logs of ${owner.full_name}`}
+            onPress={() => navigator.navigate('HeldWork', { user: owner.id })}
+          />
         </Banner>
       ))}
       <Problem message={held.error && `Other people’s held logs could not be read. ${held.error.message}`} />
@@ -59,7 +85,11 @@ function RefusedBanner(): ReactElement | null {
   const navigator = useNavigator();
   const refused = useQueuedLogs().data?.filter(log => log.items.some(item => item.refused_fields)) ?? [];
   return refused.length === 0 ? null : (
-    <Banner tone="danger" title={`The server refused ${counted(refused.length, 'log')}`} message="Nothing is lost, but it cannot sync until it is fixed.">
+    <Banner
+      tone="danger"
+      title={`The server refused ${counted(refused.length, 'log')}`}
+      message="Nothing is lost, but it cannot sync until it is fixed."
+    >
       <Button kind="secondary" label="See what to fix" onPress={() => navigator.navigate('Sync')} />
     </Banner>
   );

@@ -25,7 +25,13 @@ function Line({ label, value }: { label: string; value: string }): ReactElement 
 }
 
 /** What of one log is waiting, since when, what went wrong, and when it goes next. */
-export function Tracker({ items, showsNextTry = true }: { items: readonly SyncItem[]; showsNextTry?: boolean }): ReactElement {
+export function Tracker({
+  items,
+  showsNextTry = true,
+}: {
+  items: readonly SyncItem[];
+  showsNextTry?: boolean;
+}): ReactElement {
   const { state, waiting, since, attempts, lastError, toFix, nextTry } = useTracking(items);
   return (
     <View className="gap-1.5">
@@ -34,7 +40,9 @@ export function Tracker({ items, showsNextTry = true }: { items: readonly SyncIt
       </View>
       <Line label="Waiting" value={waiting} />
       <Line label="Since" value={since} />
-      {lastError && !toFix ? <Line label="Last error" value={`${lastError} (${counted(attempts, 'try', 'tries')})`} /> : null}
+      {lastError && !toFix ? (
+        <Line label="Last error" value={`${lastError} (${counted(attempts, 'try', 'tries')})`} />
+      ) : null}
       {showsNextTry && <Line label="Next try" value={nextTry} />}
       {toFix && <Banner tone="danger" title="The server refused it" message={toFix.join('\n') || (lastError ?? '')} />}
     </View>

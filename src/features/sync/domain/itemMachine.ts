@@ -21,7 +21,9 @@ function afterFailure({ attempts }: Tries, { error, now }: { error: string; now:
 }
 
 /** An item leaves this machine only by being confirmed. "failed" is a label; it retries like "pending". */
-const itemMachine = setup({ types: { context: {} as Tries, input: {} as Tries, events: {} as ItemEvent } }).createMachine({
+const itemMachine = setup({
+  types: { context: {} as Tries, input: {} as Tries, events: {} as ItemEvent },
+}).createMachine({
   id: 'item',
   initial: 'pending',
   context: ({ input }) => input,
@@ -35,13 +37,20 @@ const itemMachine = setup({ types: { context: {} as Tries, input: {} as Tries, e
         fail: { target: 'resting', actions: assign(({ context, event }) => afterFailure(context, event)) },
         refuse: {
           target: 'resting',
-          actions: assign(({ context, event }) => ({ ...afterFailure(context, event), refused_fields: event.fields, in_doubt: false })),
+          actions: assign(({ context, event }) => ({
+            ...afterFailure(context, event),
+            refused_fields: event.fields,
+            in_doubt: false,
+          })),
         },
       },
     },
     resting: {
       always: [
-        { guard: ({ context }) => context.attempts >= ATTEMPTS_BEFORE_FAILED || context.refused_fields !== null, target: 'failed' },
+        {
+          guard: ({ context }) => context.attempts >= ATTEMPTS_BEFORE_FAILED || context.refused_fields !== null,
+          target: 'failed',
+        },
         { target: 'pending' },
       ],
     },

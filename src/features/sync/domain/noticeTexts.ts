@@ -8,7 +8,9 @@ export type NoticeText = Pick<Notice, 'title' | 'message'>;
 /** A queued write in a crew's words. */
 export function nameWrite(write: QueuedWrite): string {
   if (write.op === 'status_change') {
-    return { submit: 'submission', approve: 'approval', reject: 'rejection', archive: 'archiving' }[write.payload.action];
+    return { submit: 'submission', approve: 'approval', reject: 'rejection', archive: 'archiving' }[
+      write.payload.action
+    ];
   }
   return { upsert: 'changes', correction: 'correction', delete: 'deletion', pdf: 'PDF' }[write.op];
 }
@@ -29,7 +31,8 @@ export function typedIn(writes: readonly QueuedWrite[]): string | null {
 export const NOTICES = {
   editLost: {
     title: 'This log was changed somewhere else',
-    message: 'The server’s version stands. Yours is kept as a draft copy; check that it is not the same bore before you submit it.',
+    message:
+      'The server’s version stands. Yours is kept as a draft copy; check that it is not the same bore before you submit it.',
   },
   moved: {
     title: 'This draft was deleted on another device',
@@ -45,7 +48,8 @@ export const NOTICES = {
   },
   editLostInRestore: {
     title: 'The server was restored from a backup',
-    message: 'It has another version of this log. Yours is kept as a draft copy; check that it is not the same bore before you submit it.',
+    message:
+      'It has another version of this log. Yours is kept as a draft copy; check that it is not the same bore before you submit it.',
   },
   correctionLostInRestore: {
     title: 'The server was restored from a backup',

@@ -11,7 +11,10 @@ async function headingsOf(queries: Queries, ids: string[]): Promise<Map<string, 
   const headings = new Map<string, LogHeading>();
   for (const layer of [confirmedLogs, workingLogs]) {
     const { id, work_order_id, log_date, drilled_hundredths } = layer;
-    const rows = await queries.select({ id, work_order_id, log_date, drilled_hundredths }).from(layer).where(isAmong(id, ids));
+    const rows = await queries
+      .select({ id, work_order_id, log_date, drilled_hundredths })
+      .from(layer)
+      .where(isAmong(id, ids));
     rows.forEach(row => headings.set(row.id, row));
   }
   return headings;
@@ -21,7 +24,9 @@ export class DrizzleQueueView implements QueueView {
   constructor(private readonly database: DeviceDatabase) {}
 
   async countWaitingLogs(): Promise<number> {
-    const [row] = await this.database.read(queries => queries.select({ logs: countDistinct(syncItems.record_id) }).from(syncItems));
+    const [row] = await this.database.read(queries =>
+      queries.select({ logs: countDistinct(syncItems.record_id) }).from(syncItems),
+    );
     return row?.logs ?? 0;
   }
 
@@ -36,7 +41,10 @@ export class DrizzleQueueView implements QueueView {
   notices(): Promise<ShownNotice[]> {
     return this.database.read(async queries => {
       const rows = await queries.select().from(notices).where(eq(notices.dismissed, false)).orderBy(notices.created_at);
-      const headings = await headingsOf(queries, rows.map(row => row.copy_id ?? row.record_id));
+      const headings = await headingsOf(
+        queries,
+        rows.map(row => row.copy_id ?? row.record_id),
+      );
       return rows.map(row => ({ ...row, heading: headings.get(row.copy_id ?? row.record_id) }));
     });
   }

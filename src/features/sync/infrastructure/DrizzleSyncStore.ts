@@ -7,12 +7,32 @@ import type { Entity, PullPage } from '../../../domain/syncWire';
 import { isAmong, upsertRows } from '../../../infrastructure/database/bulk';
 import type { DeviceDatabase } from '../../../infrastructure/database/DeviceDatabase';
 import { DrizzleLogLedger } from '../../../infrastructure/database/DrizzleLogStore';
-import { assignments, companies, confirmedLogs, corrections, divisions, logsToRecheck, pdfDocuments, syncItems, users, workingLogs, workOrders } from '../../../infrastructure/database/schema';
+import {
+  assignments,
+  companies,
+  confirmedLogs,
+  corrections,
+  divisions,
+  logsToRecheck,
+  pdfDocuments,
+  syncItems,
+  users,
+  workingLogs,
+  workOrders,
+} from '../../../infrastructure/database/schema';
 import { readSetting, writeSetting } from '../../../infrastructure/database/settings';
 import type { SyncLedger, SyncStore } from '../application/SyncLedger';
 import type { ItemOutline } from '../domain/planBatch';
 
-const PLAIN_TABLES = { companies, divisions, users, work_orders: workOrders, assignments, corrections, pdf_documents: pdfDocuments };
+const PLAIN_TABLES = {
+  companies,
+  divisions,
+  users,
+  work_orders: workOrders,
+  assignments,
+  corrections,
+  pdf_documents: pdfDocuments,
+};
 /** What a write adds to a request besides its payload. */
 const WRITE_OVERHEAD_BYTES = 200;
 const RECHECKS_AT_A_TIME = 200;
@@ -21,7 +41,10 @@ class DrizzleSyncLedger extends DrizzleLogLedger implements SyncLedger {
   outline(): Promise<ItemOutline[]> {
     const { id, record_id, op, state, attempts, next_try_at, payload, position } = syncItems;
     const bytes = sql<number>`length(${payload}) + ${WRITE_OVERHEAD_BYTES}`;
-    return this.queries.select({ id, record_id, op, state, attempts, next_try_at, bytes }).from(syncItems).orderBy(position);
+    return this.queries
+      .select({ id, record_id, op, state, attempts, next_try_at, bytes })
+      .from(syncItems)
+      .orderBy(position);
   }
 
   position(): Promise<SyncPosition | null> {
@@ -37,7 +60,8 @@ class DrizzleSyncLedger extends DrizzleLogLedger implements SyncLedger {
   }
 
   async storePage(page: PullPage): Promise<void> {
-    const removed = (entity: Entity): string[] => (page.removed ?? []).filter(row => row.entity === entity).map(row => row.id);
+    const removed = (entity: Entity): string[] =>
+      (page.removed ?? []).filter(row => row.entity === entity).map(row => row.id);
     await this.forgetLogs(removed('bore_logs'));
     for (const [entity, table] of Object.entries(PLAIN_TABLES)) {
       const ids = removed(entity as Entity);
@@ -60,14 +84,27 @@ class DrizzleSyncLedger extends DrizzleLogLedger implements SyncLedger {
   }
 
   async hasPdf(logId: string, version: number): Promise<boolean> {
-    return (await this.queries.$count(pdfDocuments, and(eq(pdfDocuments.bore_log_id, logId), eq(pdfDocuments.version, version)))) > 0;
+    return (
+      (await this.queries.$count(
+        pdfDocuments,
+        and(eq(pdfDocuments.bore_log_id, logId), eq(pdfDocuments.version, version)),
+      )) > 0
+    );
   }
 
   async beginRecheck(): Promise<void> {
     const { queries, ownerId } = this;
-    const kept = or(eq(confirmedLogs.author_id, ownerId), inArray(confirmedLogs.id, queries.select({ id: workingLogs.id }).from(workingLogs)));
-    await queries.insert(logsToRecheck).select(queries.select({ id: confirmedLogs.id, record: confirmedLogs.record }).from(confirmedLogs).where(kept)).onConflictDoNothing();
-    await queries.delete(confirmedLogs).where(notInArray(confirmedLogs.id, queries.select({ id: logsToRecheck.id }).from(logsToRecheck)));
+    const kept = or(
+      eq(confirmedLogs.author_id, ownerId),
+      inArray(confirmedLogs.id, queries.select({ id: workingLogs.id }).from(workingLogs)),
+    );
+    await queries
+      .insert(logsToRecheck)
+      .select(queries.select({ id: confirmedLogs.id, record: confirmedLogs.record }).from(confirmedLogs).where(kept))
+      .onConflictDoNothing();
+    await queries
+      .delete(confirmedLogs)
+      .where(notInArray(confirmedLogs.id, queries.select({ id: logsToRecheck.id }).from(logsToRecheck)));
     // They stay on the screen meanwhile; at revision 0, whatever the server sends replaces them.
     await queries.update(confirmedLogs).set({ revision: 0 });
     for (const table of Object.values(PLAIN_TABLES)) {

@@ -15,8 +15,12 @@ export class StoredOtherUsers implements OtherUsers {
 
   async list(): Promise<User[]> {
     const accounts = await (await this.databases.shared()).read(queries => readSetting(queries, 'accounts'));
-    const ids = (accounts ?? []).filter(({ server_id, user_id }) => server_id === this.me.server_id && user_id !== this.me.user_id).map(account => account.user_id);
-    return (await this.databases.of(this.me)).read(queries => queries.select().from(users).where(isAmong(users.id, ids)));
+    const ids = (accounts ?? [])
+      .filter(({ server_id, user_id }) => server_id === this.me.server_id && user_id !== this.me.user_id)
+      .map(account => account.user_id);
+    return (await this.databases.of(this.me)).read(queries =>
+      queries.select().from(users).where(isAmong(users.id, ids)),
+    );
   }
 
   async storeOf(userId: string): Promise<SyncStore> {

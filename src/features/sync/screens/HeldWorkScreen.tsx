@@ -1,6 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Banner, Button, Card, CloudCheckIcon, EmptyState, Fact, ListPage, Problem, SendIcon, StatusPill, Unloaded } from '../../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  CloudCheckIcon,
+  EmptyState,
+  Fact,
+  ListPage,
+  Problem,
+  SendIcon,
+  StatusPill,
+  Unloaded,
+} from '../../../components';
 import { spellDay } from '../../../domain/days';
 import { formatAmount, formatFeet } from '../../../domain/feet';
 import type { LogContent } from '../../../domain/logContent';
@@ -39,7 +52,14 @@ function HeldLogCard({ log, items }: HeldQueue['logs'][number]): ReactElement {
       </View>
       {log.notes ? <AppText selectable>{log.notes}</AppText> : null}
       <Tracker items={items} showsNextTry={false} />
-      {log.stations.length > 0 && <Button kind="secondary" className="self-start" label={`${open ? 'Hide' : 'Show'} ${counted(log.stations.length, 'station')}`} onPress={() => setOpen(!open)} />}
+      {log.stations.length > 0 && (
+        <Button
+          kind="secondary"
+          className="self-start"
+          label={`${open ? 'Hide' : 'Show'} ${counted(log.stations.length, 'station')}`}
+          onPress={() => setOpen(!open)}
+        />
+      )}
       {open && (
         <AppText variant="caption" ink="foreground" tabular selectable>
           {spellStations(log)}
@@ -58,7 +78,12 @@ export function HeldWorkScreen(): ReactElement {
   const footer = logs.length > 0 && (
     <>
       <Problem message={deliver.problem} />
-      <Button label={`Send in ${counted(logs.length, 'log')}`} glyph={SendIcon} busy={deliver.busy} onPress={() => deliver.run(user)} />
+      <Button
+        label={`Send in ${counted(logs.length, 'log')}`}
+        glyph={SendIcon}
+        busy={deliver.busy}
+        onPress={() => deliver.run(user)}
+      />
     </>
   );
   return (
@@ -69,11 +94,25 @@ export function HeldWorkScreen(): ReactElement {
       keyOf={({ log }) => log.id}
       renderRow={row => <HeldLogCard {...row} />}
       footer={footer}
-      empty={held.data ? <EmptyState glyph={CloudCheckIcon} title="No logs are left to send in." /> : <Unloaded query={held} />}
+      empty={
+        held.data ? (
+          <EmptyState glyph={CloudCheckIcon} title="No logs are left to send in." />
+        ) : (
+          <Unloaded query={held} />
+        )
+      }
     >
-      {logs.length > 0 && <Banner tone="info" message={`They go in under the name of ${name}, and each log’s history says that you sent it. Nobody can discard them.`} />}
+      {logs.length > 0 && (
+        <Banner
+          tone="info"
+          message={`They go in under the name of ${name}, and each log’s history says that you sent it. Nobody can discard them.`}
+        />
+      )}
       {queue && queue.othersWaiting > 0 && (
-        <Banner tone="neutral" message={`A decision, deletion or PDF is waiting for ${counted(queue.othersWaiting, 'log')}. Only ${name} can send that, if enabled again.`} />
+        <Banner
+          tone="neutral"
+          message={`A decision, deletion or PDF is waiting for ${counted(queue.othersWaiting, 'log')}. Only ${name} can send that, if enabled again.`}
+        />
       )}
     </ListPage>
   );

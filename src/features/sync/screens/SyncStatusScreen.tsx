@@ -1,6 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Banner, Button, Card, CloudCheckIcon, CloudOffIcon, EmptyState, Icon, ListPage, LockIcon, RefreshCwIcon, Unloaded } from '../../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  CloudCheckIcon,
+  CloudOffIcon,
+  EmptyState,
+  Icon,
+  ListPage,
+  LockIcon,
+  RefreshCwIcon,
+  Unloaded,
+} from '../../../components';
 import { spellMoment } from '../../../domain/days';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
@@ -21,7 +34,9 @@ function QueuedLogCard({ log: { id, heading, items } }: { log: QueuedLog }): Rea
     <Card testID={`queued-log-${id}`}>
       <View className="flex-row items-start gap-2">
         <View className="flex-1">
-          <AppText variant="strong">{heading ? roster.orderLabel(heading.work_order_id) : 'A log that has left this device'}</AppText>
+          <AppText variant="strong">
+            {heading ? roster.orderLabel(heading.work_order_id) : 'A log that has left this device'}
+          </AppText>
           {heading && <AppText variant="caption">{spellHeading(heading)}</AppText>}
         </View>
         <View role="img" accessible aria-label="Locked until it syncs">
@@ -29,7 +44,14 @@ function QueuedLogCard({ log: { id, heading, items } }: { log: QueuedLog }): Rea
         </View>
       </View>
       <Tracker items={items} />
-      {opens && <Button kind={refused ? 'primary' : 'secondary'} label={refused ? 'Fix this log' : 'Open the log'} className="self-start" onPress={() => navigator.navigate('Log', { id })} />}
+      {opens && (
+        <Button
+          kind={refused ? 'primary' : 'secondary'}
+          label={refused ? 'Fix this log' : 'Open the log'}
+          className="self-start"
+          onPress={() => navigator.navigate('Log', { id })}
+        />
+      )}
     </Card>
   );
 }
@@ -51,7 +73,13 @@ function SyncSummary({ count }: { count: number }): ReactElement {
         </View>
         <AppText variant="caption">{running ? `Syncing now. ${lastSync}` : lastSync}</AppText>
       </View>
-      {!online && <Banner tone="neutral" glyph={CloudOffIcon} message="No connection. Your work is safe here, and goes by itself when the signal is back." />}
+      {!online && (
+        <Banner
+          tone="neutral"
+          glyph={CloudOffIcon}
+          message="No connection. Your work is safe here, and goes by itself when the signal is back."
+        />
+      )}
       {online && problem ? <Banner tone="warning" title="The last sync did not finish" message={problem} /> : null}
       <Button label="Retry now" glyph={RefreshCwIcon} busy={retry.busy} onPress={retry.run} />
     </Card>
@@ -69,7 +97,13 @@ export function SyncStatusScreen(): ReactElement {
       keyOf={log => log.id}
       renderRow={log => <QueuedLogCard log={log} />}
       onRefresh={retry.run}
-      empty={queue.data ? <EmptyState glyph={CloudCheckIcon} title="The server has all your work." /> : <Unloaded query={queue} />}
+      empty={
+        queue.data ? (
+          <EmptyState glyph={CloudCheckIcon} title="The server has all your work." />
+        ) : (
+          <Unloaded query={queue} />
+        )
+      }
     >
       {queue.data && <SyncSummary count={queue.data.length} />}
       <FirstSyncBanner />
