@@ -72,6 +72,7 @@ interface ConfirmSheetProps {
   onClose: () => void;
   destructive?: boolean;
   busy?: boolean;
+  disabled?: boolean;
   problem?: string | null;
   children?: ReactNode;
 }
@@ -84,6 +85,7 @@ export function ConfirmSheet({
   onClose,
   destructive,
   busy,
+  disabled,
   problem,
   children,
 }: ConfirmSheetProps): ReactElement {
@@ -92,7 +94,13 @@ export function ConfirmSheet({
       {message ? <AppText>{message}</AppText> : null}
       {children}
       <Problem message={problem} />
-      <Button label={confirmLabel} kind={destructive ? 'danger' : 'primary'} busy={busy} onPress={onConfirm} />
+      <Button
+        label={confirmLabel}
+        kind={destructive ? 'danger' : 'primary'}
+        busy={busy}
+        disabled={disabled}
+        onPress={onConfirm}
+      />
       <Button label="Cancel" kind="secondary" onPress={onClose} />
     </Sheet>
   );

@@ -7,3 +7,4 @@ export { LogCard } from './components/LogCard';
 export type { ListedLog, LogFilter } from './domain/listedLog';
 export { useLogCount, useLogList, type LogList } from './hooks/useLogList';
 export { LogListPage } from './components/LogListPage';
+export { LogMarks } from './components/LogMarks';

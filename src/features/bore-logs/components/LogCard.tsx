@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, ClockIcon, CopyIcon, Icon, LockIcon, Pill, StatusPill } from '../../../components';
+import { AppText, Card } from '../../../components';
 import { spellDay } from '../../../domain/days';
 import { formatFeet } from '../../../domain/feet';
-import { DELETE_LOCK_MESSAGE } from '../../../domain/queue/syncItem';
 import { spellSpan } from '../../../domain/stationing';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
 import type { ListedLog } from '../domain/listedLog';
+import { LogMarks } from './LogMarks';
 
 interface LogCardProps {
   log: ListedLog;
@@ -30,16 +30,7 @@ export function LogCard({ log, withinOrder }: LogCardProps): ReactElement {
         {details.filter(Boolean).join(' · ')}
       </AppText>
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
-        <View className="shrink flex-row flex-wrap items-center gap-1.5">
-          <StatusPill status={log.status} waiting={log.waiting} />
-          {log.waiting && (
-            <View accessible role="img" aria-label={DELETE_LOCK_MESSAGE}>
-              <Icon glyph={LockIcon} ink="warning" size={18} />
-            </View>
-          )}
-          {log.late && <Pill label="late" tone="warning" glyph={ClockIcon} />}
-          {log.copy_of !== null && <Pill label="copy" tone="warning" glyph={CopyIcon} />}
-        </View>
+        <LogMarks log={log} />
         {log.drilled_ft !== null && (
           <AppText variant="caption" tabular>
             <AppText variant="strong" tabular>

@@ -1,6 +1,31 @@
 import type { ReactElement } from 'react';
-import { Page } from '../../../components';
+import { Button, EmptyState, FirstSyncUnfinished, Page, SearchIcon, Unloaded } from '../../../components';
+import { goHome, useNavigator, useParams } from '../../../infrastructure/react/routes';
+import { useFirstSyncDone } from '../../../infrastructure/react/useDeviceState';
+import { LogReader } from '../components/LogReader';
+import { useLogDetail } from '../hooks/useLogDetail';
+
+function MissingLog(): ReactElement {
+  const navigator = useNavigator();
+  return useFirstSyncDone() ? (
+    <EmptyState
+      glyph={SearchIcon}
+      title="Log not found"
+      detail="It may not have synced to this device yet, or it was deleted or is no longer visible to you."
+    >
+      <Button kind="secondary" label="Go to Home" onPress={() => goHome(navigator)} />
+    </EmptyState>
+  ) : (
+    <FirstSyncUnfinished />
+  );
+}
 
 export function LogDetailScreen(): ReactElement {
-  return <Page title="LogDetailScreen">{null}</Page>;
+  const { id } = useParams<'Log'>();
+  const { detail, query } = useLogDetail(id);
+  return detail ? (
+    <LogReader key={id} detail={detail} />
+  ) : (
+    <Page title="Bore log">{detail === null ? <MissingLog /> : <Unloaded query={query} />}</Page>
+  );
 }
