@@ -1,0 +1,64 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../../src/domain/refusal';
+
+export function tooLarge(limit: number): Refusal {
+  return new Refusal(413, 'too_large', `That request is over the limit of ${limit / 2 ** 20} MB`);
+}
+
+function unreadable(message: string): Refusal {
+  return new Refusal(422, 'unreadable', message);
+}
+
+function inflate(request: FastifyRequest, body: Buffer): Buffer {
+  const encoding = request.headers['content-encoding']?.toLowerCase() ?? 'identity';
+  if (encoding === 'identity' || body.length === 0) {
+    return body;
+  }
+  if (encoding !== 'gzip') {
+    throw unreadable('Content-Encoding must be gzip, or left out');
+  }
+  const limit = request.routeOptions.bodyLimit;
+  try {
+    return gunzipSync(body, { maxOutputLength: limit });
+  } catch (error) {
+    throw (error as { code?: string }).code === 'ERR_BUFFER_TOO_LARGE'
+      ? tooLarge(limit)
+      : unreadable('The body is not valid gzip');
+  }
+}
+
+/** An empty body is no body, whatever its type says. */
+export function acceptJson(app: FastifyInstance): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (request: FastifyRequest, body: Buffer) => {
+    const text = inflate(request, body).toString();
+    try {
+      return text === '' ? undefined : JSON.parse(text);
+    } catch {
+      throw unreadable('The body is not valid JSON');
+    }
+  });
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request: FastifyRequest, body: Buffer) => {
+    if (body.length > 0) {
+      throw unreadable('Send JSON as application/json, and a PDF as application/pdf');
+    }
+  });
+}
+
+export function acceptPdf(app: FastifyInstance): void {
+  app.addContentTypeParser('application/pdf', { parseAs: 'buffer' }, async (request: FastifyRequest, body: Buffer) =>
+    inflate(request, body),
+  );
+}
+
+const WORTH_COMPRESSING = 512;
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+/** Compresses at once: queued for the thread pool, hundreds of pages would wait in memory uncompressed. */
+export function sendJsonText(request: FastifyRequest, reply: FastifyReply, json: string): FastifyReply {
+  reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
+  return json.length >= WORTH_COMPRESSING && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')
+    ? reply.header('content-encoding', 'gzip').send(gzipSync(json))
+    : reply.send(json);
+}

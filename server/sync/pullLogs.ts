@@ -1,0 +1,72 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Person } from '../accounts/authenticate';
+import { rowsWhere } from '../database/lists';
+import type { Db } from '../database/tables';
+import type { LogRow } from '../logs/logRows';
+import type { Cursor } from './cursor';
+import { waysToSee } from './sight';
+
+const BYTES_PER_PAGE = 2 * 2 ** 20;
+
+interface Due {
+  id: string;
+  seq: number;
+  size: number;
+}
+
+/** A log is due at its own `seq` or at its recheck's, whichever is later, so it comes once. */
+function streams(viewer: Person, { logs: after, start }: Cursor): RawBuilder<Due>[] {
+  const ways = waysToSee(viewer);
+  const visible = sql`(${sql.join(ways, sql`) or (`)})`;
+  return [
+    ...ways.map(
+      way => sql<Due>`
+        select id, seq, size from bore_logs where ${way} and seq > ${after} and not exists (
+          select 1 from log_rechecks
+          where user_id = ${viewer.id} and bore_log_id = bore_logs.id and log_rechecks.seq > bore_logs.seq)`,
+    ),
+    // A log that is out of sight has no size, and is removed.
+    sql<Due>`
+      select bore_log_id as id, log_rechecks.seq as seq, coalesce(size, 0) as size from log_rechecks
+      left join bore_logs on bore_logs.id = bore_log_id and (${visible})
+      where user_id = ${viewer.id} and log_rechecks.seq > ${after}
+        and log_rechecks.seq > coalesce(bore_logs.seq, ${start})`,
+  ];
+}
+
+export interface LogPage {
+  rows: LogRow[];
+  removed: string[];
+  /** Given where more is to come. */
+  upTo?: number;
+}
+
+export async function pullLogs(db: Db, viewer: Person, cursor: Cursor, limit: number): Promise<LogPage> {
+  const heads = streams(viewer, cursor).map(
+    stream => sql`select * from (${stream} order by 2 limit ${limit + 1}) as head`,
+  );
+  const { rows: due } = await sql<Due>`${sql.join(heads, sql` union all `)} order by 2 limit ${limit + 1}`.execute(db);
+  let bytes = 0;
+  const taken = due.slice(0, limit).filter(({ size }, index) => (bytes += size) <= BYTES_PER_PAGE || index === 0);
+  const idsOf = (isSent: boolean): string[] => taken.filter(({ size }) => size > 0 === isSent).map(({ id }) => id);
+  const rows = (await rowsWhere(db, 'bore_logs', 'id', idsOf(true))).sort((a, b) => a.seq - b.seq);
+  return { rows, removed: idsOf(false), upTo: taken.length < due.length ? taken[taken.length - 1]?.seq : undefined };
+}
+
+export async function countDueLogs(db: Db, viewer: Person, cursor: Cursor): Promise<number> {
+  // An administrator's rechecks are nearly all for logs counted here, and this count reads only an index.
+  const all =
+    viewer.role === 'admin' ? [sql`select 1 from bore_logs where seq > ${cursor.logs}`] : streams(viewer, cursor);
+  const { rows } = await sql<{
+    due: number;
+  }>`select count(*) as due from (${sql.join(all, sql` union all `)}) as due`.execute(db);
+  return rows[0]?.due ?? 0;
+}
+
+/** The corrections of these logs, each as JSON. */
+export async function correctionsOf(db: Db, logs: LogRow[]): Promise<string[]> {
+  const ids = logs.filter(log => log.version > 1).map(log => log.id);
+  return (await rowsWhere(db, 'corrections', 'bore_log_id', ids))
+    .sort((a, b) => a.version - b.version)
+    .map(row => row.record);
+}

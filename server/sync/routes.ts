@@ -1,0 +1,72 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { parseOrRefuse } from '../../src/domain/refusal';
+import { pullPageSchema, pullQuerySchema, pushReplySchema, pushRequestSchema } from '../../src/domain/syncWire';
+import { isSyncNews, noteSync, noteWaiting, waitingCountOf } from '../accounts/devices';
+import { sendJsonText } from '../http/bodies';
+import { write, type Context } from '../http/context';
+import { route } from '../http/route';
+import { checkCursorForm } from './cursor';
+import { pull } from './pull';
+import { correctionsOf } from './pullLogs';
+import { applyPush, recordsOf, visibleRows } from './push';
+
+async function answerPull(context: Context, request: FastifyRequest): Promise<string> {
+  const query = parseOrRefuse(pullQuerySchema, request.query);
+  const waiting = waitingCountOf(request);
+  if (isSyncNews(request.caller, waiting, context.now())) {
+    // A full disk must not stop people from reading.
+    await write(context, change => noteSync(change, request.caller, waiting)).catch((error: Error) =>
+      request.log.error({ reason: error.message }, 'A sync could not be noted'),
+    );
+  }
+  return context.store.read(db => pull(db, request.caller.id, query, context.now()));
+}
+
+async function answerPush(context: Context, request: FastifyRequest): Promise<string> {
+  const { caller } = request;
+  const push = parseOrRefuse(pushRequestSchema, request.body);
+  const query = push.on_behalf_of === undefined ? push.pull : undefined;
+  checkCursorForm(query?.since);
+  const pushed = await write(context, async change => {
+    const result = await applyPush(change, caller, push);
+    const waiting = waitingCountOf(request, result.delivered);
+    if (push.on_behalf_of === undefined) {
+      await noteSync(change, caller, waiting);
+    } else if (waiting !== undefined) {
+      await noteWaiting(change, push.on_behalf_of, caller.device_key, waiting);
+    }
+    return result;
+  });
+  return context.store.read(async db => {
+    const rows = await visibleRows(db, pushed);
+    const corrections = await correctionsOf(db, rows);
+    const page = query && (await pull(db, caller.id, query, context.now(), new Set(rows.map(row => row.id))));
+    const members = [
+      `"outcomes":${JSON.stringify(pushed.outcomes)}`,
+      `"records":[${recordsOf(rows, push.writes).join(',')}]`,
+      corrections.length > 0 && `"corrections":[${corrections.join(',')}]`,
+      page && `"page":${page}`,
+    ];
+    return `{${members.filter(Boolean).join(',')}}`;
+  });
+}
+
+export function syncRoutes(app: FastifyInstance, context: Context): void {
+  route(
+    app,
+    'GET /sync/pull',
+    { summary: 'One page of what changed for you', access: 'user', query: pullQuerySchema, reply: pullPageSchema },
+    async (request, reply) => sendJsonText(request, reply, await answerPull(context, request)),
+  );
+  route(
+    app,
+    'POST /sync/push',
+    {
+      summary: 'Many queued writes, each with its own outcome',
+      access: 'user',
+      body: pushRequestSchema,
+      reply: pushReplySchema,
+    },
+    async (request, reply) => sendJsonText(request, reply, await answerPush(context, request)),
+  );
+}
