@@ -5,6 +5,7 @@ import { ROLE_LABELS } from '../../../domain/directory';
 import { mayStartLogs } from '../../../domain/permissions';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
+import { HomeActions, HomeNotices, useSyncOnFocus } from '../../sync';
 import { GroupHeading } from '../components/GroupHeading';
 import { ArchiveShortcut, NextBoreShortcut, ReviewShortcut } from '../components/HomeShortcuts';
 import { NewLogButton } from '../components/NewLogButton';
@@ -17,15 +18,18 @@ export function HomeScreen(): ReactElement {
   const { me } = useSignedIn();
   const navigator = useNavigator();
   const { orders, lastBore, anyLog, firstSyncDone, refresh } = useHome();
+  useSyncOnFocus();
   const writesLogs = mayStartLogs(me.role);
   const ordersShown = writesLogs ? 3 : 10;
   return (
     <Page
       title="Home"
       subtitle={`${me.full_name} · ${ROLE_LABELS[me.role]}`}
+      actions={<HomeActions />}
       floating={writesLogs && <NewLogButton />}
       onRefresh={refresh}
     >
+      <HomeNotices />
       {me.role === 'supervisor' && <ReviewShortcut />}
       {me.role === 'billing' && <ArchiveShortcut />}
       {lastBore && <NextBoreShortcut after={lastBore} />}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { EmptyState, ListPage, SearchField, SearchIcon } from '../../../components';
 import { counted } from '../../../domain/plural';
+import { matching } from '../../../domain/search';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { OrderCard } from '../components/OrderCard';
 import { likeliestOrders } from '../domain/orderChoice';
@@ -14,7 +15,7 @@ export function WorkOrdersScreen(): ReactElement {
     <ListPage
       title="Work orders"
       subtitle={`${counted(orders.length, 'order')} assigned to you`}
-      rows={orders.filter(order => roster.orderLabel(order.id).toLowerCase().includes(search.trim().toLowerCase()))}
+      rows={matching(orders, search, order => roster.orderLabel(order.id))}
       keyOf={order => order.id}
       renderRow={order => <OrderCard order={order} />}
       empty={<EmptyState glyph={SearchIcon} title="No work order matches." detail="Try part of its number or job." />}
