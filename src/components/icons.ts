@@ -27,6 +27,7 @@ export { default as DiffIcon } from 'lucide-react-native/icons/diff';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EllipsisVerticalIcon } from 'lucide-react-native/icons/ellipsis-vertical';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
+export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FilePenIcon } from 'lucide-react-native/icons/file-pen';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FunnelIcon } from 'lucide-react-native/icons/funnel';

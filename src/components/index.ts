@@ -5,6 +5,8 @@ export * from './Card';
 export * from './Chip';
 export * from './EmptyState';
 export * from './Field';
+export * from './FormFields';
+export * from './FormSheet';
 export * from './Icon';
 export * from './icons';
 export * from './Page';

@@ -1,8 +1,15 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { usePalette } from '../components';
+import { useAccess } from '../features/access';
 import type { StackRoutes } from '../infrastructure/react/routes';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
@@ -29,8 +36,13 @@ export function Navigation({
     fonts,
     colors: { ...DefaultTheme.colors, primary, background, card, text, border },
   };
+  const { access } = useAccess();
+  const linking: typeof links = {
+    ...links,
+    getStateFromPath: (path, options) => (access.isSpent(path) ? undefined : getStateFromPath(path, options)),
+  };
   return (
-    <NavigationContainer linking={links} theme={theme} documentTitle={documentTitle}>
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
-import { AccountScreen } from '../features/access';
-import { CompaniesScreen } from '../features/admin';
+import { AccountScreen, AlreadySignedInScreen } from '../features/access';
+import {
+  AllLogsScreen,
+  CompaniesScreen,
+  CompanyScreen,
+  OrderScreen,
+  OrdersScreen,
+  UserScreen,
+  UsersScreen,
+} from '../features/admin';
 import { CorrectionScreen } from '../features/bore-logs';
 import { PdfScreen } from '../features/documents';
 import { HeldWorkScreen } from '../features/sync';
@@ -18,6 +26,8 @@ export function SignedInPages(): ReactElement {
       <Stack.Screen name="Tabs" component={RoleTabs} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="WorkOrders" component={WorkOrdersScreen} />
+      <Stack.Screen name="Setup" component={AlreadySignedInScreen} />
+      <Stack.Screen name="Invitation" component={AlreadySignedInScreen} />
       <Stack.Screen name="WorkOrder" component={WorkOrderScreen} />
       <Stack.Screen name="OwnLogs" component={OwnLogsScreen} />
       <Stack.Screen name="Log" component={LogPage} />
@@ -27,6 +37,12 @@ export function SignedInPages(): ReactElement {
         <Stack.Group>
           <Stack.Screen name="HeldWork" component={HeldWorkScreen} />
           <Stack.Screen name="AdminCompanies" component={CompaniesScreen} />
+          <Stack.Screen name="AdminCompany" component={CompanyScreen} />
+          <Stack.Screen name="AdminUsers" component={UsersScreen} />
+          <Stack.Screen name="AdminUser" component={UserScreen} />
+          <Stack.Screen name="AdminOrders" component={OrdersScreen} />
+          <Stack.Screen name="AdminOrder" component={OrderScreen} />
+          <Stack.Screen name="AdminLogs" component={AllLogsScreen} />
         </Stack.Group>
       )}
     </Navigation>

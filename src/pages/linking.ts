@@ -24,6 +24,15 @@ export const signedInLinks: LinkingOptions<StackRoutes> = {
       Pdf: 'logs/:id/pdf',
 
       AdminCompanies: 'admin/companies',
+      AdminCompany: 'admin/companies/:id',
+      AdminUsers: 'admin/users',
+      AdminUser: 'admin/users/:id',
+      AdminOrders: 'admin/work-orders',
+      AdminOrder: 'admin/work-orders/:id',
+      AdminLogs: 'admin/logs',
+
+      Setup: 'setup',
+      Invitation: 'invite',
     },
   },
 };

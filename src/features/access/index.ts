@@ -1,4 +1,5 @@
 export { AccountScreen } from './screens/AccountScreen';
+export { AlreadySignedInScreen } from './screens/AlreadySignedInScreen';
 export { SetupScreen } from './screens/SetupScreen';
 export { InvitationScreen } from './screens/InvitationScreen';
 export { SignInScreen } from './screens/SignInScreen';

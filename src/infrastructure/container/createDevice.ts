@@ -2,7 +2,6 @@ import type { AxiosAdapter } from 'axios';
 import type { DevicePlatform } from '../../domain/ports/platform';
 import { Outbox } from '../../domain/queue/Outbox';
 import { registerAccess, type WorkspaceParts } from '../../features/access/register';
-import { registerAdmin } from '../../features/admin/register';
 import { registerBoreLogs } from '../../features/bore-logs/register';
 import { registerDocuments } from '../../features/documents/register';
 import { registerProduction } from '../../features/production/register';
@@ -29,7 +28,6 @@ const FEATURES = [
   registerWorkOrders,
   registerDocuments,
   registerProduction,
-  registerAdmin,
 ];
 
 /** The composition root. It holds no global state, so a test can build as many devices as it likes. */

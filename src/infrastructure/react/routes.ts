@@ -28,6 +28,12 @@ export type StackRoutes = {
   Pdf: { id: string; document?: string };
 
   AdminCompanies: undefined;
+  AdminCompany: { id: string };
+  AdminUsers: undefined;
+  AdminUser: { id: string };
+  AdminOrders: undefined;
+  AdminOrder: { id: string };
+  AdminLogs: { status?: string } | undefined;
 
   SignIn: undefined;
   Setup: { code?: string } | undefined;

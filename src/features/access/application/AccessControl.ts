@@ -4,6 +4,7 @@ import { explain } from '../../../domain/explain';
 import { StorageLockedError, type DevicePlatform, type Unsubscribe } from '../../../domain/ports/platform';
 import type { SessionKeeper, Tokens } from '../../../domain/ports/sessionKeeper';
 import { invalidInput, parseOrRefuse, Refusal } from '../../../domain/refusal';
+import { readEntryLink } from '../domain/entryLink';
 import { readServerAddress } from '../domain/serverAddress';
 import type { AccountKey, DeviceRecords, EntryPath, FrontDoor, OpenWorkspace } from './ports';
 
@@ -29,6 +30,7 @@ export class AccessControl<Scope> {
   private active: { session: StoredSession; stop: Unsubscribe } | null = null;
   private deviceId = '';
   private address = '';
+  private readonly spentCodes: string[] = [];
 
   constructor(
     private readonly platform: DevicePlatform,
@@ -49,6 +51,11 @@ export class AccessControl<Scope> {
   /** Empty until a phone has been told one. */
   serverUrl(): string {
     return this.platform.fixedServerUrl ?? this.address;
+  }
+
+  /** True of a set-up or invitation link that has just let someone in here, and is still the app's address. */
+  isSpent(link: string): boolean {
+    return this.spentCodes.includes(readEntryLink(link).code);
   }
 
   /** Reopens the stored session, with no network. After a failure it can be called again. */
@@ -123,7 +130,7 @@ export class AccessControl<Scope> {
   private async enter(
     path: EntryPath,
     schema: z.ZodType<object>,
-    { server, ...input }: { server?: string },
+    { server, ...input }: { server?: string; code?: string },
   ): Promise<void> {
     const url =
       this.platform.fixedServerUrl ?? readServerAddress(server ?? this.address, this.platform.allowsPlainHttp);
@@ -132,6 +139,7 @@ export class AccessControl<Scope> {
       const denied = error instanceof Refusal && (error.status === 401 || error.status === 403);
       throw denied ? new Refusal(error.status, error.code, NOT_AUTHORIZED) : error;
     });
+    this.spentCodes.push(...(input.code ? [input.code] : []));
     await this.records.welcome(session);
     await this.remember(url);
     const { server_id, access_token, refresh_token } = session;

@@ -1,52 +1,33 @@
 import type { ReactElement } from 'react';
-import { Banner, Button, Problem, TextField } from '../../../components';
+import { AppText, Banner, Button, FormEnd, FormPassword } from '../../../components';
+import { useNavigator } from '../../../infrastructure/react/routes';
 import { NOT_AUTHORIZED } from '../application/AccessControl';
 import { Doorway } from '../components/Doorway';
-import { useSignInForm } from '../hooks/useSignInForm';
+import { EmailField, ServerField } from '../components/EntryFields';
+import { useAccess } from '../hooks/useAccess';
+import { useSignInForm } from '../hooks/useEntryForms';
 
 export function SignInScreen(): ReactElement {
-  const { values, setValue, asksForServer, ended, submit } = useSignInForm();
-  const exact = { autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: () => submit.run() } as const;
+  const { state } = useAccess();
+  const navigator = useNavigator();
+  const form = useSignInForm();
   return (
     <Doorway title="Bore Log Field" subtitle="Use the account that your office gave you.">
-      {ended && !submit.problem && (
+      {state.phase === 'signed-out' && state.ended && !form.problem && (
         <Banner
           tone="warning"
           title={NOT_AUTHORIZED}
           message="The server ended your session. Any unsent work is still on this device."
         />
       )}
-      {asksForServer && (
-        <TextField
-          label="Server address"
-          inputMode="url"
-          placeholder="logs.example.com"
-          value={values.server}
-          onChangeText={setValue('server')}
-          error={submit.fields.server}
-          {...exact}
-        />
-      )}
-      <TextField
-        label="E-mail"
-        keyboardType="email-address"
-        autoComplete="username"
-        value={values.email}
-        onChangeText={setValue('email')}
-        error={submit.fields.email}
-        {...exact}
-      />
-      <TextField
-        label="Password"
-        secureTextEntry
-        autoComplete="current-password"
-        value={values.password}
-        onChangeText={setValue('password')}
-        error={submit.fields.password}
-        {...exact}
-      />
-      {Object.keys(submit.fields).length === 0 && <Problem message={submit.problem} />}
-      <Button label="Sign in" busy={submit.busy} onPress={submit.run} />
+      <ServerField form={form} />
+      <EmailField form={form} />
+      <FormPassword form={form} name="password" label="Password" autoComplete="current-password" />
+      <FormEnd form={form} label="Sign in" />
+      <Button kind="quiet" label="I have an invitation" onPress={() => navigator.navigate('Invitation')} />
+      <AppText variant="caption" className="text-center">
+        Forgot your password? Ask your administrator for a new invitation.
+      </AppText>
     </Doorway>
   );
 }

@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+export interface DiscardQuestion {
+  /** Leaves at once if nothing would be lost, and asks first otherwise. */
+  leave: (go: () => void) => void;
+  /** Set while the question is open. */
+  answers: { discard: () => void; keep: () => void } | null;
+}
+
+/** Guards unsaved input, against going back as well. */
+export function useDiscardQuestion(unsaved: boolean): DiscardQuestion {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<{ go: () => void } | null>(null);
+  usePreventRemove(unsaved, ({ data }) => setHeld({ go: () => navigation.dispatch(data.action) }));
+  const keep = (): void => setHeld(null);
+  const discard = (): void => {
+    keep();
+    held?.go();
+  };
+  return { leave: go => (unsaved ? setHeld({ go }) : go()), answers: held && { discard, keep } };
+}
