@@ -1,0 +1,61 @@
+import { useLayoutEffect, useRef, type RefObject } from 'react';
+import { Keyboard, type TextInput, type TextInputProps } from 'react-native';
+import { errorAt } from '../application/FormStore';
+import { textAt, type Cell } from '../domain/logForm';
+import { useFormState, useOpenForm } from './FormContext';
+
+/** Focus passes from one field to the next in two events. Waiting for the second keeps the key bar still. */
+const BLUR_GRACE_MS = 100;
+
+export function useCellText(cell: Cell): string {
+  return useFormState(state => textAt(state.form, cell));
+}
+
+export function useCellError(cell: Cell): string | undefined {
+  return useFormState(state => errorAt(state, cell));
+}
+
+/** Runs `arrive` in the very commit that sends the person to this cell, so that their next key lands there. */
+export function useArrival(cell: Cell, arrive: () => void): void {
+  const { editor } = useOpenForm();
+  const wanted = useFormState(state => state.wanted === cell);
+  useLayoutEffect(() => {
+    if (wanted) {
+      arrive();
+      editor.goTo(null);
+    }
+  });
+}
+
+export interface TextCell extends TextInputProps {
+  ref: RefObject<TextInput | null>;
+  onFocus: () => void;
+}
+
+/** The props that bind a text input to a cell. */
+export function useTextCell(cell: Cell): TextCell {
+  const { editor, viewport } = useOpenForm();
+  const ref = useRef<TextInput>(null);
+  const onFocus = (): void => {
+    editor.focus(cell);
+    viewport.followed = ref.current;
+    viewport.reveal(ref.current);
+  };
+  const onBlur = (): void => {
+    if (viewport.followed === ref.current) {
+      viewport.followed = null;
+    }
+    setTimeout(() => ref.current?.isFocused() || editor.blur(cell), BLUR_GRACE_MS);
+  };
+  useArrival(cell, () => {
+    ref.current?.focus();
+    onFocus();
+  });
+  return { ref, value: useCellText(cell), onChangeText: text => editor.type(cell, text), onFocus, onBlur };
+}
+
+/** Enter, or the key bar's Next. */
+export function useAdvance(): (cell: Cell) => void {
+  const { editor } = useOpenForm();
+  return cell => editor.advance(cell) || Keyboard.dismiss();
+}
