@@ -99,7 +99,7 @@ export const confirmedLogs = sqliteTable('confirmed_logs', logColumns, table => 
   ),
   index('logs_by_author').on(table.author_id, table.status, table.log_date),
   index('logs_to_review')
-    .on(table.submitted_at)
+    .on(table.status, table.work_order_id, table.submitted_at, table.id, table.log_date)
     .where(sql`status = 'submitted'`),
 ]);
 

@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { STATUSES } from '../../../domain/boreLog';
 import { fromHundredths } from '../../../domain/feet';
 import { isAmong } from '../../../infrastructure/database/bulk';
@@ -29,12 +29,16 @@ const COLUMNS = {
   late: sql`${logs.record} ->> 'late'`.mapWith(Boolean),
 };
 
-function matching({ authorId, workOrderIds, statuses = STATUSES }: LogFilter): SQL | undefined {
+/** SQLite picks a narrower index for an equality than for a list of one. */
+function oneOf(column: Column, values: readonly string[]): SQL {
+  return values.length === 1 ? eq(column, values[0]) : isAmong(column, values);
+}
+
+function matching({ authorId, workOrderIds, statuses }: LogFilter): SQL | undefined {
   return and(
-    // Always named, since every index has the status ahead of the date.
-    inArray(logs.status, statuses),
+    statuses && oneOf(logs.status, statuses),
     authorId === undefined ? undefined : eq(logs.author_id, authorId),
-    workOrderIds && isAmong(logs.work_order_id, workOrderIds),
+    workOrderIds && oneOf(logs.work_order_id, workOrderIds),
   );
 }
 
@@ -45,14 +49,28 @@ export class LogListRepository {
   constructor(private readonly database: DeviceDatabase) {}
 
   async first(filter: LogFilter, limit: number): Promise<ListedLog[]> {
-    const rows = await this.database.read(queries =>
-      queries
-        .select(COLUMNS)
-        .from(logs)
-        .where(matching(filter))
-        .orderBy(...ORDERS[filter.order ?? 'newest'])
-        .limit(limit),
-    );
+    const order = ORDERS[filter.order ?? 'newest'];
+    const rows = await this.database.read(async queries => {
+      // An index is in date order only within one status, so each status offers its own first few.
+      const candidates: string[] = [];
+      for (const status of filter.statuses ?? STATUSES) {
+        const found = await queries
+          .select({ id: logs.id, log_date: logs.log_date, submitted_at: logs.submitted_at })
+          .from(logs)
+          .where(matching({ ...filter, statuses: [status] }))
+          .orderBy(...order)
+          .limit(limit);
+        candidates.push(...found.map(row => row.id));
+      }
+      return candidates.length === 0
+        ? []
+        : queries
+            .select(COLUMNS)
+            .from(logs)
+            .where(isAmong(logs.id, candidates))
+            .orderBy(...order)
+            .limit(limit);
+    });
     return rows.map(({ drilled, installed, from, to, ...log }) => ({
       ...log,
       drilled_ft: inFeet(drilled),
