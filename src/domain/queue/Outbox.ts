@@ -3,6 +3,7 @@ import { contentOf, sameContent } from '../logContent';
 import { packStations } from '../packedLog';
 import type { HeldLog, LogLedger } from '../ports/logStore';
 import type { Clock, IdSource } from '../ports/platform';
+import type { Notice, NoticeText } from './notice';
 import { newItem, writesOf, type ItemBase, type QueuedWrite, type SyncItem } from './syncItem';
 
 export function upsertOf(log: BoreLog): QueuedWrite {
@@ -38,6 +39,10 @@ export class Outbox {
 
   item(logId: string, write: QueuedWrite, base: ItemBase): SyncItem {
     return newItem(`${this.writeIdPrefix}.${++this.writeCount}`, logId, write, base, this.clock.now());
+  }
+
+  notice(logId: string, text: NoticeText, typed: string | null, copyId: string | null): Notice {
+    return { id: this.newId(), record_id: logId, copy_id: copyId, ...text, typed, created_at: this.clock.now() };
   }
 
   /** `seen` is the log that the person had on the screen. If it has changed since, the server will say 409. */

@@ -10,3 +10,11 @@ export interface Notice {
   typed: string | null;
   created_at: number;
 }
+
+export type NoticeText = Pick<Notice, 'title' | 'message'>;
+
+export const EDIT_LOST: NoticeText = {
+  title: 'This log was changed somewhere else',
+  message:
+    'That version stands. Yours is kept as a draft copy; check that it is not the same bore before you submit it.',
+};

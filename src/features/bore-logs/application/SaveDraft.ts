@@ -2,6 +2,7 @@ import { isEditable, type BoreLog } from '../../../domain/boreLog';
 import { applyEdit, startDraft } from '../../../domain/logChanges';
 import { logContentSchema, type LogContent } from '../../../domain/logContent';
 import type { LogLedger, LogStore } from '../../../domain/ports/logStore';
+import { EDIT_LOST } from '../../../domain/queue/notice';
 import { upsertOf, type Outbox } from '../../../domain/queue/Outbox';
 import { replaceRefused } from '../../../domain/queue/replaceRefused';
 import { writesOf } from '../../../domain/queue/syncItem';
@@ -37,7 +38,9 @@ export class SaveDraft {
   private async edit(ledger: LogLedger, { held, seen }: OpenDraft, content: LogContent): Promise<BoreLog> {
     // It was submitted or deleted while this editor stayed open. The typing is kept all the same.
     if (!isEditable((held.working ?? seen).status) || (held.working && !held.shown)) {
-      return this.create(ledger, content, seen.id);
+      const copy = await this.create(ledger, content, seen.id);
+      await ledger.addNotice(this.outbox.notice(seen.id, EDIT_LOST, null, copy.id));
+      return copy;
     }
     const edited = applyEdit(
       seen,

@@ -1,6 +1,13 @@
 import { isFieldWork, writesOf, type SyncItem } from '../../../domain/queue/syncItem';
 import { Refusal } from '../../../domain/refusal';
-import type { PullPage, PullQuery, PushReply, PushRequest, PushWrite } from '../../../domain/syncWire';
+import {
+  SKIPPED,
+  type PullPage,
+  type PullQuery,
+  type PushReply,
+  type PushRequest,
+  type PushWrite,
+} from '../../../domain/syncWire';
 import { Allowance } from '../domain/Allowance';
 import { waitBeforeTry } from '../domain/backoff';
 import { byLog, countWaitingLogs, planBatch, type ItemOutline } from '../domain/planBatch';
@@ -67,7 +74,11 @@ export class PushWrites {
         mostBytes = batch.bytes / 2;
         continue;
       }
-      batch.items.forEach(item => tried.add(item.id));
+      // A write skipped behind another has not had its turn, and may head its log's queue by the next batch.
+      const firsts = new Set([...byLog(batch.items).values()].map(([first]) => first));
+      batch.items.forEach(
+        (item, at) => (firsts.has(item) || reply.outcomes[at]?.status !== SKIPPED) && tried.add(item.id),
+      );
       const more = await this.context.store.write(ledger => settleReply(ledger, this.context, batch.items, reply));
       if (batch.last && !more) {
         return reply.page;

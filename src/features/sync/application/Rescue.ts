@@ -3,7 +3,7 @@ import { applyStatusChange, startDraft } from '../../../domain/logChanges';
 import type { LogLedger } from '../../../domain/ports/logStore';
 import type { Outbox } from '../../../domain/queue/Outbox';
 import type { StatusPayload } from '../../../domain/queue/syncItem';
-import type { NoticeText } from '../domain/noticeTexts';
+import type { NoticeText } from '../../../domain/queue/notice';
 
 /** The ways in which work that the server would not take is kept, and its owner told. */
 export class Rescue {
@@ -13,15 +13,7 @@ export class Rescue {
   ) {}
 
   async tell(log: BoreLog, text: NoticeText, typed: string | null = null, copyId: string | null = null): Promise<void> {
-    const created_at = Date.parse(this.outbox.now());
-    await this.ledger.addNotice({
-      id: this.outbox.newId(),
-      record_id: log.id,
-      copy_id: copyId,
-      ...text,
-      typed,
-      created_at,
-    });
+    await this.ledger.addNotice(this.outbox.notice(log.id, text, typed, copyId));
   }
 
   /** The server has its own version of the log, so this one becomes a draft marked as a copy. */

@@ -1,7 +1,9 @@
+import { v5 as uuidFromName } from 'uuid';
 import type { BoreLog } from '../../../domain/boreLog';
 import { contentOf } from '../../../domain/logContent';
 import { startDraft } from '../../../domain/logChanges';
 import type { LogLedger } from '../../../domain/ports/logStore';
+import { EDIT_LOST } from '../../../domain/queue/notice';
 import { replaceRefused } from '../../../domain/queue/replaceRefused';
 import { isFieldWork, writesOf, type StatusPayload, type SyncItem } from '../../../domain/queue/syncItem';
 import type { PushOutcome } from '../../../domain/syncWire';
@@ -16,9 +18,15 @@ const WHY_NOT: Record<number, string> = {
 };
 
 /** The submit that still stands at the end of a log's queued field work. */
-export function queuedSubmit(writes: readonly SyncItem[]): StatusPayload | undefined {
+function queuedSubmit(writes: readonly SyncItem[]): StatusPayload | undefined {
   const last = writes.filter(isFieldWork).pop();
   return last?.op === 'status_change' ? last.payload : undefined;
+}
+
+/** Derived rather than random, so that two devices rescuing one deleted draft make one log. */
+async function successorId(ledger: LogLedger, deletedId: string): Promise<string> {
+  const id = uuidFromName(deletedId, uuidFromName.URL);
+  return (await ledger.hold(id)).working ? successorId(ledger, id) : id;
 }
 
 /** Deals with the write at the head of a log's queue, which the server has just declined. */
@@ -67,7 +75,7 @@ export async function settleSetback(
     return status === 404 ? undefined : rescue.tell(log, NOTICES.deleteLost);
   }
   if (status === 404 && isFieldWork(head)) {
-    const id = outbox.newId();
+    const id = await successorId(ledger, logId);
     await rescue.sendAnew(
       log,
       id,
@@ -77,7 +85,7 @@ export async function settleSetback(
     return dropDecisions(NOTICES.moved.title);
   }
   if (writes.some(item => item.op === 'upsert' || (item.op === 'correction' && status === 409))) {
-    return rescue.keepAsCopy(log, NOTICES.editLost, typedIn(writes));
+    return rescue.keepAsCopy(log, EDIT_LOST, typedIn(writes));
   }
   return rescue.tell(log, notApplied(head, WHY_NOT[status] ?? message), typedIn(writes));
 }

@@ -1,9 +1,7 @@
 import { describeChanges } from '../../../domain/correctionSummary';
 import type { LogSnapshot } from '../../../domain/logContent';
-import type { Notice } from '../../../domain/queue/notice';
+import type { NoticeText } from '../../../domain/queue/notice';
 import type { QueuedWrite } from '../../../domain/queue/syncItem';
-
-export type NoticeText = Pick<Notice, 'title' | 'message'>;
 
 /** A queued write in a crew's words. */
 export function nameWrite(write: QueuedWrite): string {
@@ -29,11 +27,6 @@ export function typedIn(writes: readonly QueuedWrite[]): string | null {
 }
 
 export const NOTICES = {
-  editLost: {
-    title: 'This log was changed somewhere else',
-    message:
-      'The server’s version stands. Yours is kept as a draft copy; check that it is not the same bore before you submit it.',
-  },
   moved: {
     title: 'This draft was deleted on another device',
     message: 'Your work on it was kept, as a new log.',

@@ -1,0 +1,3 @@
+export * from './InMemoryBackend';
+export * from './TestDevice';
+export * from './World';
