@@ -1,7 +1,7 @@
 import type { ServerOptions as TlsOptions } from 'node:https';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance, type FastifyReply, type FastifyServerOptions } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyReply, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { healthSchema } from '../src/domain/accountWire';
@@ -73,7 +73,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy,
     bodyLimit: LIMITS.jsonBytes,
     // Fastify's own request lines hold the query, and set-up and invitation links carry their code there.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: (_error, request, reply) => sendError(notFound('Address'), request, stamp(reply as FastifyReply)),
   } satisfies FastifyServerOptions);
   app.addHook('onRequest', (_request, reply, done) => {

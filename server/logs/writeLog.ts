@@ -45,7 +45,7 @@ function withDelivery(log: BoreLog, { deliveredBy: by }: LogWrite): BoreLog {
 }
 
 async function create(change: Change, author: Person, write: LogWrite): Promise<BoreLog> {
-  const edit = parseOrRefuse(editSchema, await write.readBody());
+  const edit = parseOrRefuse(editSchema, write.readBody());
   const twin = await findLog(change.db, author, 'client_key', edit.client_key);
   if (twin) {
     if (twin.row.author_id !== author.id) {
@@ -127,7 +127,7 @@ const HANDLERS: Record<PushOp, Handler> = {
 async function apply(change: Change, person: Person, write: LogWrite): Promise<BoreLog | undefined> {
   const found = await findLog(change.db, person, 'id', write.logId);
   if (inSight(found)) {
-    return HANDLERS[write.op](change, found, await write.readBody(), write);
+    return HANDLERS[write.op](change, found, write.readBody(), write);
   }
   if (!found) {
     const deleted = await change.db

@@ -34,14 +34,26 @@ async function authorOf(db: Db, caller: Person, onBehalfOf: string | undefined):
   return author;
 }
 
-/** The body as the matching route takes it. */
-async function bodyOf(db: Db, author: Person, { op, body, version, revision, after }: PushWrite): Promise<object> {
-  const base = after === undefined ? { revision } : await receiptOf(db, author.id, after);
+async function baseRevisionOf(
+  db: Db,
+  author: Person,
+  { id, revision, after }: PushWrite,
+): Promise<PushWrite['revision']> {
+  if (after === undefined) {
+    return revision;
+  }
+  // A replay needs no base, and is answered whatever became of the write before it.
+  const base = (await receiptOf(db, author.id, after)) ?? (await receiptOf(db, author.id, id));
   if (!base) {
     throw new Refusal(SKIPPED, 'skipped', 'The write before this one was not applied');
   }
+  return base.revision;
+}
+
+/** The body as the matching route takes it. */
+function bodyOf({ op, body, version }: PushWrite, revision: PushWrite['revision']): object {
   const stations = op === 'upsert' && typeof body.stations === 'string' ? unpackStations(body.stations) : body.stations;
-  return { ...body, stations, version, revision: base.revision };
+  return { ...body, stations, version, revision };
 }
 
 export async function applyPush(change: Change, caller: Person, request: PushRequest): Promise<Pushed> {
@@ -63,7 +75,8 @@ export async function applyPush(change: Change, caller: Person, request: PushReq
       if (deliveredBy && op !== 'upsert' && !(op === 'status_change' && write.body.action === 'submit')) {
         throw notAllowed('Only edits and submits can be sent in for someone else');
       }
-      const readBody = (): Promise<object> => bodyOf(db, author, write);
+      const revision = await baseRevisionOf(db, author, write);
+      const readBody = (): object => bodyOf(write, revision);
       const result = await writeLog(change, author, { op, logId, writeId, readBody, deliveredBy });
       logIds.add(result.logId);
       outcomes.push({ status: 200, revision: result.revision ?? undefined });
