@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+import { join } from 'node:path';
+import { program } from 'commander';
+import { description, version } from '../../package.json';
+import { backUp } from './backup/backUp';
+import { restore } from './backup/restore';
+import { failWith, reportFailure } from './CommandError';
+import { serve } from './serve';
+import { serveOptions, storageOptions, withOptions } from './settings';
+
+program.name('bore-log-field').description(description).version(version);
+
+withOptions(program.command('serve'), serveOptions())
+  .description('run the API and the browser app')
+  // This file is built into dist/, beside dist/web.
+  .action(settings => serve(settings, join(__dirname, 'web')));
+
+withOptions(program.command('backup <file>'), storageOptions())
+  .description('write everything, PDFs included, to one file; the server may be running')
+  .option('--force', 'replace the file if it exists')
+  .action(async (file, settings) => console.log(await backUp(file, settings).catch(failWith('No backup was made'))));
+
+withOptions(program.command('restore <file>'), storageOptions())
+  .description('load a backup into SQLite or PostgreSQL; stop the server first')
+  .option('--force', 'replace the data that is there')
+  .action(async (file, settings) => console.log(await restore(file, settings).catch(failWith('Nothing was restored'))));
+
+program.parseAsync().catch(reportFailure);
