@@ -4,6 +4,7 @@ import { explain } from '../../../domain/explain';
 import { StorageLockedError, type DevicePlatform, type Unsubscribe } from '../../../domain/ports/platform';
 import type { SessionKeeper, Tokens } from '../../../domain/ports/sessionKeeper';
 import { invalidInput, parseOrRefuse, Refusal } from '../../../domain/refusal';
+import { RetryKey } from '../../../domain/RetryKey';
 import { readEntryLink } from '../domain/entryLink';
 import { readServerAddress } from '../domain/serverAddress';
 import type { AccountKey, DeviceRecords, EntryPath, FrontDoor, OpenWorkspace } from './ports';
@@ -30,6 +31,7 @@ export class AccessControl<Scope> {
   private active: { session: StoredSession; stop: Unsubscribe } | null = null;
   private deviceId = '';
   private address = '';
+  private readonly retryKey: RetryKey;
   private readonly spentCodes: string[] = [];
 
   constructor(
@@ -37,7 +39,9 @@ export class AccessControl<Scope> {
     private readonly records: DeviceRecords,
     private readonly door: FrontDoor,
     private readonly openWorkspace: OpenWorkspace<Scope>,
-  ) {}
+  ) {
+    this.retryKey = new RetryKey(platform.ids);
+  }
 
   state(): AccessState<Scope> {
     return this.current;
@@ -135,10 +139,12 @@ export class AccessControl<Scope> {
     const url =
       this.platform.fixedServerUrl ?? readServerAddress(server ?? this.address, this.platform.allowsPlainHttp);
     const body = parseOrRefuse(schema, { ...input, device_id: this.deviceId, device_name: this.platform.deviceName });
-    const session = await this.door.enter(url, path, body).catch((error: unknown) => {
-      const denied = error instanceof Refusal && (error.status === 401 || error.status === 403);
-      throw denied ? new Refusal(error.status, error.code, NOT_AUTHORIZED) : error;
-    });
+    const session = await this.retryKey
+      .attempt([url, path, body], writeId => this.door.enter(url, path, body, writeId))
+      .catch((error: unknown) => {
+        const denied = error instanceof Refusal && (error.status === 401 || error.status === 403);
+        throw denied ? new Refusal(error.status, error.code, NOT_AUTHORIZED) : error;
+      });
     this.spentCodes.push(...(input.code ? [input.code] : []));
     await this.records.welcome(session);
     await this.remember(url);

@@ -17,7 +17,7 @@ export type EntryPath = '/auth/sign-in' | '/auth/setup' | '/auth/accept-invite';
 
 /** The routes that need no live session. */
 export interface FrontDoor {
-  enter(url: string, path: EntryPath, body: object): Promise<Session>;
+  enter(url: string, path: EntryPath, body: object, writeId: string): Promise<Session>;
   leave(url: string, accessToken: string): Promise<void>;
   serverIdAt(url: string): Promise<string>;
 }

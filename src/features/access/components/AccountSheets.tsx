@@ -8,7 +8,11 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   const form = usePasswordForm(() => setChanged(true));
   const outcome = changed && (
     <>
-      <Banner tone="success" title="Password changed" message="Use the new one from now on." />
+      <Banner
+        tone="success"
+        title="Password changed"
+        message="Your other devices are signed out until you use the new one there."
+      />
       <Button label="Done" onPress={onClose} />
     </>
   );

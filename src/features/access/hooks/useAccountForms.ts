@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { changePasswordSchema, emptySchema } from '../../../domain/accountWire';
 import { useService } from '../../../infrastructure/react/ServicesContext';
 import { useCheckedForm, type CheckedForm } from '../../../infrastructure/react/useCheckedForm';
-import { BACKEND, PLATFORM } from '../../../infrastructure/tokens';
+import { useServerWrite } from '../../../infrastructure/react/useServerWrite';
+import { PLATFORM } from '../../../infrastructure/tokens';
 import { useAccess } from './useAccess';
 
 const addressForm = z.object({ server: z.string() });
@@ -13,12 +14,11 @@ export function useAsksForServer(): boolean {
 }
 
 export function usePasswordForm(onChanged: () => void): CheckedForm<z.input<typeof changePasswordSchema>> {
-  const backend = useService(BACKEND);
+  const send = useServerWrite();
   return useCheckedForm({
     schema: changePasswordSchema,
     initial: { current_password: '', password: '' },
-    save: body =>
-      backend.call({ method: 'POST', path: '/auth/change-password', body, reply: emptySchema }).then(onChanged),
+    save: body => send({ method: 'POST', path: '/auth/change-password', body, reply: emptySchema }).then(onChanged),
   });
 }
 

@@ -6,8 +6,9 @@ import type { EntryPath, FrontDoor } from '../application/ports';
 export class HttpFrontDoor implements FrontDoor {
   constructor(private readonly transport: AxiosAdapter | undefined) {}
 
-  async enter(url: string, path: EntryPath, body: object): Promise<Session> {
-    return readReply(sessionSchema, await this.linkTo(url).send({ method: 'POST', url: path, data: body }));
+  async enter(url: string, path: EntryPath, body: object, writeId: string): Promise<Session> {
+    const headers = { 'Idempotency-Key': writeId };
+    return readReply(sessionSchema, await this.linkTo(url).send({ method: 'POST', url: path, data: body, headers }));
   }
 
   async leave(url: string, accessToken: string): Promise<void> {

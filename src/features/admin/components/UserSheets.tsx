@@ -7,7 +7,7 @@ import { useCheckedForm, type CheckedForm } from '../../../infrastructure/react/
 import type { z } from 'zod';
 import { inviteUser } from '../application/consoleCalls';
 import { offeredDivisions, placeLabel } from '../domain/places';
-import { useConsoleWriter } from '../hooks/useConsoleWriter';
+import { useServerWrite } from '../../../infrastructure/react/useServerWrite';
 import { useRecordForm } from '../hooks/useRecordForm';
 import { InvitationShown } from './InvitationShown';
 
@@ -39,12 +39,12 @@ function RoleAndDivision({ form, user }: { form: UserForm; user?: User }): React
 }
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const writer = useConsoleWriter();
+  const send = useServerWrite();
   const [invited, setInvited] = useState<InvitedUser | null>(null);
   const form = useCheckedForm({
     schema: userInputSchema,
     initial: { full_name: '', email: '', role: 'worker', division_id: null },
-    save: async values => setInvited(await writer.send(inviteUser(values))),
+    save: async values => setInvited(await send(inviteUser(values))),
   });
   return (
     <FormSheet

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { AppText, Button, FormSheet, type ButtonProps } from '../../../components';
 import type { ApiCall } from '../../../domain/ports/backendApi';
 import { useAction } from '../../../infrastructure/react/useAction';
-import { useConsoleWriter } from '../hooks/useConsoleWriter';
+import { useServerWrite } from '../../../infrastructure/react/useServerWrite';
 
 interface Question<Reply extends z.ZodType> {
   label: string;
@@ -22,10 +22,10 @@ function QuestionSheet<Reply extends z.ZodType>({
   renderOutcome,
   ...sheet
 }: Question<Reply> & { onClose: () => void }): ReactElement {
-  const writer = useConsoleWriter();
+  const send = useServerWrite();
   const [shown, setShown] = useState<ReactNode>(null);
   const { run, busy, problem } = useAction(async () => {
-    const reply = await writer.send(call);
+    const reply = await send(call);
     return renderOutcome ? setShown(renderOutcome(reply, sheet.onClose)) : sheet.onClose();
   });
   return (

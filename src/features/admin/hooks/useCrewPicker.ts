@@ -4,7 +4,7 @@ import { useAction } from '../../../infrastructure/react/useAction';
 import type { FormProgress } from '../../../infrastructure/react/useCheckedForm';
 import { assignCrew } from '../application/consoleCalls';
 import { candidatesFor, crewAfter, type CrewMember, type CrewTicks } from '../domain/staffing';
-import { useConsoleWriter } from './useConsoleWriter';
+import { useServerWrite } from '../../../infrastructure/react/useServerWrite';
 
 interface CrewPicker extends FormProgress {
   candidates: CrewMember[];
@@ -14,12 +14,12 @@ interface CrewPicker extends FormProgress {
 
 export function useCrewPicker(orderId: string): CrewPicker {
   const { roster } = useSignedIn();
-  const writer = useConsoleWriter();
+  const send = useServerWrite();
   const [ticks, setTicks] = useState<CrewTicks>({});
   const candidates = useMemo(() => candidatesFor(roster, orderId), [roster, orderId]);
   const isOn = (userId: string): boolean => ticks[userId] ?? roster.isAssigned(userId, orderId);
   const { run, busy, problem } = useAction(async () => {
-    await writer.send(assignCrew(orderId, crewAfter(roster, orderId, ticks)));
+    await send(assignCrew(orderId, crewAfter(roster, orderId, ticks)));
     // Ticks made during the save are still to be sent.
     setTicks(now => Object.fromEntries(Object.entries(now).filter(([userId, on]) => on !== ticks[userId])));
   });

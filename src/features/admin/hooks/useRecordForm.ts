@@ -3,7 +3,7 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useCheckedForm, type CheckedForm } from '../../../infrastructure/react/useCheckedForm';
 import { saveRecord } from '../application/consoleCalls';
-import { useConsoleWriter } from './useConsoleWriter';
+import { useServerWrite } from '../../../infrastructure/react/useServerWrite';
 
 interface RecordPlan<Input extends FieldValues> {
   kind: Parameters<typeof saveRecord>[0];
@@ -22,11 +22,11 @@ export function useRecordForm<Input extends FieldValues>({
   onSaved,
   ...plan
 }: RecordPlan<Input>): CheckedForm<Input> {
-  const writer = useConsoleWriter();
+  const send = useServerWrite();
   // Changes are measured from what the form opened with, whatever a sync brings meanwhile.
   const [opened] = useState(record);
   return useCheckedForm({
     ...plan,
-    save: async values => onSaved((await writer.send(saveRecord(kind, opened, values))).id),
+    save: async values => onSaved((await send(saveRecord(kind, opened, values))).id),
   });
 }

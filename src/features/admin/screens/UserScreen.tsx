@@ -45,7 +45,7 @@ export function UserScreen(): ReactElement {
             <WriteButton
               label="Reset password"
               title={`Reset the password of ${name}`}
-              message="This makes a new invitation, with which they choose a password. Any earlier invitation stops working."
+              message="This makes a new invitation, with which they choose a password. The old password works until then; after it, their other devices are signed out."
               call={inviteAgain(user.id)}
               renderOutcome={(invited, close) => <InvitationShown invited={invited} onClose={close} />}
             />
