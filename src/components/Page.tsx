@@ -20,7 +20,8 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export interface PageFrameProps {
   title: string;
-  subtitle?: string;
+  /** Text, or a component that gives text. */
+  subtitle?: ReactNode;
   /** Beside the title. */
   actions?: ReactNode;
   /** A bar that stays above the keyboard and the home bar. */

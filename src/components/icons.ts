@@ -37,6 +37,7 @@ export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as HouseIcon } from 'lucide-react-native/icons/house';
 export { default as InboxIcon } from 'lucide-react-native/icons/inbox';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
+export { default as KeyboardOffIcon } from 'lucide-react-native/icons/keyboard-off';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
 export { default as MailIcon } from 'lucide-react-native/icons/mail';

@@ -8,3 +8,4 @@ export type { ListedLog, LogFilter } from './domain/listedLog';
 export { useLogCount, useLogList, type LogList } from './hooks/useLogList';
 export { LogListPage } from './components/LogListPage';
 export { LogMarks } from './components/LogMarks';
+export { useOpenedLog } from './hooks/useOpenedLog';
