@@ -41,7 +41,9 @@ export function LogPage(): ReactElement {
   const savedAs = useRef<string | null>(null);
   const [visit, setVisit] = useState({ count: 0, params, id: params.id });
   if (params.id !== visit.id) {
-    setVisit(params.id === savedAs.current ? { ...visit, id: params.id } : { count: visit.count + 1, params, id: params.id });
+    setVisit(
+      params.id === savedAs.current ? { ...visit, id: params.id } : { count: visit.count + 1, params, id: params.id },
+    );
   }
   const onSavedAs = useCallback(
     (id: string): void => {

@@ -69,5 +69,7 @@ export function spellReading(field: MeasuredField, text: string): string | null 
 export function lengthProblem(field: Field, text: string): string | undefined {
   const limit = field === 'notes' || field === 'reason' ? LIMITS.notes : LIMITS.shortText;
   const [most, typed] = [limit, text.length].map(count => count.toLocaleString('en-US'));
-  return text.length > limit ? `At most ${most} characters fit here. That made ${typed}, so it was not added` : undefined;
+  return text.length > limit
+    ? `At most ${most} characters fit here. That made ${typed}, so it was not added`
+    : undefined;
 }

@@ -31,4 +31,3 @@ export function useFinalStep(examine: () => string[] | null, work: () => Promise
   };
   return { start, warnings, confirm, cancel: () => setWarnings([]), busy, problem };
 }
-

@@ -9,9 +9,14 @@ import { useFinalStep, type FinalStep } from './useFinalStep';
 export function useSubmit({ editor, autosave }: Draft, signature: string | null, thenNextBore: boolean): FinalStep {
   const [submitLog, sync, navigator] = [useService(SubmitLog), useService(SYNC), useNavigator()];
   const examine = (): string[] | null =>
-    editor.check() ? [overageWarning(editor.form), autosave.log?.copy_of ? COPY_WARNING : null].filter(text => text !== null) : null;
+    editor.check()
+      ? [overageWarning(editor.form), autosave.log?.copy_of ? COPY_WARNING : null].filter(text => text !== null)
+      : null;
   return useFinalStep(examine, async () => {
-    const options = { signature: signature ?? undefined, confirm_overage: overageWarning(editor.form) ? true : undefined };
+    const options = {
+      signature: signature ?? undefined,
+      confirm_overage: overageWarning(editor.form) ? true : undefined,
+    };
     const submitted = await autosave.finish(log => submitLog.run(log, options));
     if (submitted) {
       sync.sync();

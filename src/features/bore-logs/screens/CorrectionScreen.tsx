@@ -20,7 +20,12 @@ function CorrectionEditor({ log }: { log: BoreLog }): ReactElement {
       ? { orders: [...roster.workOrders.values()] }
       : { orders: [], lockedBecause: 'Only an administrator can move a log.' };
   return (
-    <LogFormPage title={TITLE} subtitle={`Makes version ${log.version + 1}. The original is kept.`} editor={editor} orderChoice={orderChoice}>
+    <LogFormPage
+      title={TITLE}
+      subtitle={`Makes version ${log.version + 1}. The original is kept.`}
+      editor={editor}
+      orderChoice={orderChoice}
+    >
       <Card className="mt-3 gap-3 p-4">
         <LongTextField cell="reason" label="Reason" placeholder="What was wrong, and how you know" />
         <SteadyButtons className="gap-3">
@@ -51,7 +56,11 @@ export function CorrectionScreen(): ReactElement {
       {held.isStale ? (
         <Unloaded query={held} />
       ) : (
-        <EmptyState glyph={LockIcon} title="You cannot correct this log" detail="A supervisor on its work order or an administrator can, while it is submitted or approved." />
+        <EmptyState
+          glyph={LockIcon}
+          title="You cannot correct this log"
+          detail="A supervisor on its work order or an administrator can, while it is submitted or approved."
+        />
       )}
     </Page>
   );

@@ -28,7 +28,11 @@ export function DraftNotices({ draft }: { draft: Draft }): ReactElement {
   return (
     <>
       {status === 'rejected' && (
-        <Banner tone="danger" title={rejectedBy ? `Rejected by ${roster.nameOf(rejectedBy)}` : 'Rejected'} message={reason ?? 'No reason was given.'} />
+        <Banner
+          tone="danger"
+          title={rejectedBy ? `Rejected by ${roster.nameOf(rejectedBy)}` : 'Rejected'}
+          message={reason ?? 'No reason was given.'}
+        />
       )}
       {refusal && <Banner tone="danger" title="The server did not accept this log" message={refusal} />}
       {original && (

@@ -22,7 +22,11 @@ export function SaveFailure({ autosave }: { autosave: Autosave }): ReactElement 
   const leaving = useLeaveGuard(autosave, problem !== null);
   return problem ? (
     <View className={`px-4 pb-2 ${pageColumn()}`}>
-      <Banner tone="danger" title="Your last changes are not saved" message={`${problem} Stay on this screen: it keeps trying.`} />
+      <Banner
+        tone="danger"
+        title="Your last changes are not saved"
+        message={`${problem} Stay on this screen: it keeps trying.`}
+      />
       {leaving && (
         <ConfirmSheet
           destructive

@@ -14,7 +14,12 @@ export function SubmitCard({ draft }: { draft: Draft }): ReactElement {
     <SteadyButtons className="mt-3">
       <Card>
         <SignatureField value={signature} onChange={setSignature} />
-        <CheckRow label="Then start the next bore" detail="With the same work order and conduit" selected={thenNextBore} onPress={() => setThenNextBore(!thenNextBore)} />
+        <CheckRow
+          label="Then start the next bore"
+          detail="With the same work order and conduit"
+          selected={thenNextBore}
+          onPress={() => setThenNextBore(!thenNextBore)}
+        />
         <FinalButton step={submit} label="Submit" glyph={SendIcon} confirmLabel="Confirm and submit" />
       </Card>
     </SteadyButtons>

@@ -7,7 +7,10 @@ import { useCellError, useCellText, useTextCell } from '../../hooks/useCell';
 import { MeasureField } from './MeasureBox';
 import { Spot, SteadyButtons } from './Spot';
 
-const USUAL_SIZES = ['¾', '1', '1¼', '1½', '2', '3', '4', '6'].map(face => ({ face, inches: readConduitSize(face).value }));
+const USUAL_SIZES = ['¾', '1', '1¼', '1½', '2', '3', '4', '6'].map(face => ({
+  face,
+  inches: readConduitSize(face).value,
+}));
 const USUAL_TYPES = ['HDPE', 'PVC', 'Steel'];
 const OTHER = 'Other…';
 const TYPE_CHOICES = [...USUAL_TYPES, OTHER].map(type => ({ value: type, label: type }));
@@ -19,7 +22,11 @@ function SizeChoices(): ReactElement {
     <SteadyButtons className="-m-1 flex-row flex-wrap">
       {USUAL_SIZES.map(({ face, inches }) => (
         <View key={face} className="w-1/4 p-1 sm:w-[12.5%]">
-          <Chip label={`${face}″`} selected={size === inches} onPress={() => editor.choose('conduit_size_in', String(inches))} />
+          <Chip
+            label={`${face}″`}
+            selected={size === inches}
+            onPress={() => editor.choose('conduit_size_in', String(inches))}
+          />
         </View>
       ))}
     </SteadyButtons>
@@ -27,7 +34,14 @@ function SizeChoices(): ReactElement {
 }
 
 function OtherType(): ReactElement {
-  return <TextField label="Other type" autoCapitalize="words" error={useCellError('conduit_type')} {...useTextCell('conduit_type')} />;
+  return (
+    <TextField
+      label="Other type"
+      autoCapitalize="words"
+      error={useCellError('conduit_type')}
+      {...useTextCell('conduit_type')}
+    />
+  );
 }
 
 function TypeField(): ReactElement {
@@ -42,7 +56,14 @@ function TypeField(): ReactElement {
     editor.choose('conduit_type', picked === OTHER ? '' : (picked ?? ''));
   };
   const picker = (
-    <ChoiceField label="Conduit type" placeholder="Choose one" options={TYPE_CHOICES} value={other ? OTHER : type || null} error={other ? undefined : error} onChange={pick} />
+    <ChoiceField
+      label="Conduit type"
+      placeholder="Choose one"
+      options={TYPE_CHOICES}
+      value={other ? OTHER : type || null}
+      error={other ? undefined : error}
+      onChange={pick}
+    />
   );
   return (
     <>

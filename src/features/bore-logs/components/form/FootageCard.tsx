@@ -19,12 +19,23 @@ interface OfferProps {
 function Offer({ field, source, feetOf }: OfferProps): ReactElement | null {
   const { editor } = useOpenForm();
   const feet = useFormState(({ form }) => (feetOf(form) === readHead(form.head).values[field] ? null : feetOf(form)));
-  return feet ? <Button kind="secondary" className="mt-3" label={`${source}: ${formatFeet(feet)}`} onPress={() => editor.choose(field, String(feet))} /> : null;
+  return feet ? (
+    <Button
+      kind="secondary"
+      className="mt-3"
+      label={`${source}: ${formatFeet(feet)}`}
+      onPress={() => editor.choose(field, String(feet))}
+    />
+  ) : null;
 }
 
 function OverageWarning(): ReactElement | null {
   const warning = useFormState(({ form, typing }) => (typing === 'drilled_ft' ? null : overageWarning(form)));
-  return warning ? <View className="mt-3"><Banner tone="warning" message={`${warning} You will be asked to confirm it.`} /></View> : null;
+  return warning ? (
+    <View className="mt-3">
+      <Banner tone="warning" message={`${warning} You will be asked to confirm it.`} />
+    </View>
+  ) : null;
 }
 
 const drilledFeet = (form: LogForm): number | null => readHead(form.head).values.drilled_ft;

@@ -28,18 +28,38 @@ function WorkOrderField({ orders, lockedBecause }: OrderChoice): ReactElement {
       onChange={id => editor.choose('work_order_id', id ?? '')}
       disabled={lockedBecause !== undefined}
       error={useCellError('work_order_id')}
-      hint={lockedBecause ?? (ids.size === 0 ? 'None is assigned to you yet. Log the bore now, and choose one later.' : undefined)}
+      hint={
+        lockedBecause ??
+        (ids.size === 0 ? 'None is assigned to you yet. Log the bore now, and choose one later.' : undefined)
+      }
     />
   );
 }
 
 function DateField(): ReactElement {
   const { editor } = useOpenForm();
-  return <DayField label="Date" value={useCellText('log_date') || null} error={useCellError('log_date')} onChange={day => editor.choose('log_date', day ?? '')} />;
+  return (
+    <DayField
+      label="Date"
+      value={useCellText('log_date') || null}
+      error={useCellError('log_date')}
+      onChange={day => editor.choose('log_date', day ?? '')}
+    />
+  );
 }
 
-export function LongTextField({ cell, label, placeholder }: { cell: 'notes' | 'reason'; label: string; placeholder: string }): ReactElement {
-  return <TextField multiline label={label} placeholder={placeholder} error={useCellError(cell)} {...useTextCell(cell)} />;
+export function LongTextField({
+  cell,
+  label,
+  placeholder,
+}: {
+  cell: 'notes' | 'reason';
+  label: string;
+  placeholder: string;
+}): ReactElement {
+  return (
+    <TextField multiline label={label} placeholder={placeholder} error={useCellError(cell)} {...useTextCell(cell)} />
+  );
 }
 
 export function JobCard(choice: OrderChoice): ReactElement {

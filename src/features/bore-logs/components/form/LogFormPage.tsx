@@ -33,7 +33,14 @@ interface LogFormPageProps extends Pick<PageFrameProps, 'title' | 'subtitle' | '
 }
 
 /** A bore log's fields, for its author and for a correction alike. */
-export function LogFormPage({ editor, orderChoice, alert, notices, children, ...frame }: LogFormPageProps): ReactElement {
+export function LogFormPage({
+  editor,
+  orderChoice,
+  alert,
+  notices,
+  children,
+  ...frame
+}: LogFormPageProps): ReactElement {
   const [open] = useState(() => ({ editor, viewport: new Viewport() }));
   const { viewport } = open;
   return (

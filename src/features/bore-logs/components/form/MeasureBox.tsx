@@ -41,7 +41,11 @@ export function MeasureBox({ cell, ...box }: MeasureBoxProps): ReactElement {
 export function MeasureField({ field, className }: { field: MeasuredField; className?: string }): ReactElement {
   const { label } = MEASURES[field];
   return (
-    <FieldFrame label={field === 'conduit_size_in' ? `${label} (inches)` : label} error={useCellError(field)} className={className}>
+    <FieldFrame
+      label={field === 'conduit_size_in' ? `${label} (inches)` : label}
+      error={useCellError(field)}
+      className={className}
+    >
       <MeasureBox cell={field} label={label} />
     </FieldFrame>
   );

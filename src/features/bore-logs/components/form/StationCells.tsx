@@ -23,7 +23,14 @@ export function ColumnNames(): ReactElement {
   return (
     <View aria-hidden className="flex-1 flex-row gap-1">
       {names.map(([name, width]) => (
-        <AppText key={name} variant="label" ink="subtle" numberOfLines={1} maxFontSizeMultiplier={1.2} className={`text-center ${width}`}>
+        <AppText
+          key={name}
+          variant="label"
+          ink="subtle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className={`text-center ${width}`}
+        >
           {name}
         </AppText>
       ))}
@@ -69,7 +76,9 @@ export const StationCells = memo(({ rowKey, number }: RowProps): ReactElement =>
 export function RowRemarks({ rowKey, onOpen }: { rowKey: number; onOpen: () => void }): ReactElement | null {
   const note = useCellText(cellOf('note', rowKey));
   // Joined, so that the same errors are the same value and cause no redraw.
-  const errors = useFormState(state => ROW_FIELDS.flatMap(field => errorAt(state, cellOf(field, rowKey)) ?? []).join('\n'));
+  const errors = useFormState(state =>
+    ROW_FIELDS.flatMap(field => errorAt(state, cellOf(field, rowKey)) ?? []).join('\n'),
+  );
   return note || errors ? (
     <View className="gap-1 pl-[44px] pr-1 pt-1">
       {errors ? errors.split('\n').map((message, index) => <FieldError key={index} message={message} />) : null}

@@ -36,7 +36,13 @@ export const StationRow = memo(({ rowKey, index, roomy, drags, heights, onOpen }
         <View className="flex-row items-center">
           <GestureDetector gesture={gesture}>
             <SteadyButtons>
-              <Pressable {...options} aria-hidden={roomy} tabIndex={roomy ? -1 : 0} testID={`row-handle-${index + 1}`} className={END_BUTTON}>
+              <Pressable
+                {...options}
+                aria-hidden={roomy}
+                tabIndex={roomy ? -1 : 0}
+                testID={`row-handle-${index + 1}`}
+                className={END_BUTTON}
+              >
                 {index < 999 && <Icon glyph={GripVerticalIcon} size={14} />}
                 <AppText variant="overline" tabular maxFontSizeMultiplier={1.2} className="min-w-4 text-center">
                   {index + 1}
