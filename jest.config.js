@@ -1,4 +1,34 @@
-/** Code with no screen runs in plain Node; `*.test.tsx` files run under React Native's preset. */
+const phonePreset = require('@react-native/jest-preset');
+
+/** Packages that ship Flow, JSX or ES modules to a phone, which Metro would compile. */
+const UNCOMPILED = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@op-engineering',
+  'axios',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+  'uuid',
+];
+
+function phoneProject(platform) {
+  return {
+    ...phonePreset,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+    resolver: '<rootDir>/tests/phone/resolver.js',
+    moduleNameMapper: { ...phonePreset.moduleNameMapper, '\\.css$': '<rootDir>/tests/phone/noStyles.js' },
+    transform: { ...phonePreset.transform, '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+    setupFiles: [...phonePreset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
+  };
+}
+
+/** Code with no screen runs in plain Node; `*.test.tsx` files run as iOS and again as Android. */
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -17,5 +47,7 @@ module.exports = {
         ],
       },
     },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };

@@ -3,22 +3,22 @@ import { toByteArray } from 'base64-js';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { v4 as randomUuid } from 'uuid';
 import type { PdfRenderer } from '../../../domain/ports/platform';
+import { PAGE } from '../../../domain/print/sheetStyle';
 import { discardFile, PLAIN_PREFIX } from './plainCopies';
 import { foreground } from './signals';
 
 /** Longer than Android's own limit of 30 s. iOS has none, and never answers when its web view fails. */
 const WATCHDOG_MS = 45_000;
 const STRAGGLER_MS = 15_000;
-/** Points, for iOS. Android ignores this and the colour, and takes its margins from the layout's `@page`. */
-const MARGIN = 36;
 
 async function convert(html: string): Promise<Uint8Array> {
   const { filePath, base64 } = await generatePDF({
     html,
     fileName: PLAIN_PREFIX + randomUuid(),
     base64: true,
+    // For iOS. Android ignores both, and takes its margins from the layout's `@page`.
     bgColor: '#FFFFFF',
-    padding: MARGIN,
+    padding: PAGE.margin,
   });
   await discardFile(filePath);
   if (!base64) throw new Error('The phone made an empty PDF.');

@@ -1,0 +1,1 @@
+// Metro compiles the style sheet. Under Jest, classes have no styles.
