@@ -11,6 +11,7 @@ import {
 } from '../features/admin';
 import { CorrectionScreen } from '../features/bore-logs';
 import { PdfScreen } from '../features/documents';
+import { ProductionDetailScreen } from '../features/production';
 import { HeldWorkScreen } from '../features/sync';
 import { OwnLogsScreen, WorkOrderScreen, WorkOrdersScreen } from '../features/work-orders';
 import { useSignedIn } from '../infrastructure/react/RosterContext';
@@ -33,6 +34,7 @@ export function SignedInPages(): ReactElement {
       <Stack.Screen name="Log" component={LogPage} />
       <Stack.Screen name="Correction" component={CorrectionScreen} />
       <Stack.Screen name="Pdf" component={PdfScreen} />
+      {me.role !== 'billing' && <Stack.Screen name="ProductionDetail" component={ProductionDetailScreen} />}
       {me.role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="HeldWork" component={HeldWorkScreen} />

@@ -23,6 +23,8 @@ export const signedInLinks: LinkingOptions<StackRoutes> = {
 
       Pdf: 'logs/:id/pdf',
 
+      ProductionDetail: 'production/detail',
+
       AdminCompanies: 'admin/companies',
       AdminCompany: 'admin/companies/:id',
       AdminUsers: 'admin/users',

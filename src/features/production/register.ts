@@ -1,3 +1,11 @@
+import { DeviceDatabase } from '../../infrastructure/database/DeviceDatabase';
 import type { Services } from '../../infrastructure/Services';
+import { ProductionReports } from './application/ProductionReports';
+import { DrizzleProductionStore } from './infrastructure/DrizzleProductionStore';
 
-export function registerProduction(_services: Services): void {}
+export function registerProduction(services: Services): void {
+  services.provide(
+    ProductionReports,
+    () => new ProductionReports(new DrizzleProductionStore(services.get(DeviceDatabase))),
+  );
+}

@@ -27,6 +27,9 @@ export type StackRoutes = {
   /** Without `document`: the log's current PDF, or its preview. */
   Pdf: { id: string; document?: string };
 
+  /** What makes up a number on Production. It takes that screen's params. */
+  ProductionDetail: TabRoutes['Production'];
+
   AdminCompanies: undefined;
   AdminCompany: { id: string };
   AdminUsers: undefined;

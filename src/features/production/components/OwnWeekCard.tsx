@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, ChevronRightIcon, Fact, Icon, Unloaded } from '../../../components';
+import { counted } from '../../../domain/plural';
+import { useSignedIn } from '../../../infrastructure/react/RosterContext';
+import { useNavigator } from '../../../infrastructure/react/routes';
+import { useFirstSyncDone } from '../../../infrastructure/react/useDeviceState';
+import { spellRange } from '../domain/dayRange';
+import { isWaiting } from '../domain/logGroups';
+import { thisWeek, viewParams } from '../domain/productionView';
+import { addUp, spellFootage } from '../domain/tally';
+import { useSummary } from '../hooks/useSummary';
+import { useToday } from '../hooks/useToday';
+
+/** The signed-in user's own production this week, by the query that their supervisor's screen uses. */
+export function OwnWeekCard(): ReactElement | null {
+  const { me } = useSignedIn();
+  const navigator = useNavigator();
+  const complete = useFirstSyncDone();
+  const view = { ...thisWeek(useToday()), worker: me.id };
+  const query = useSummary(view);
+  if (!query.data) {
+    return query.error ? <Unloaded query={query} /> : null;
+  }
+  const { total, beside } = query.data;
+  const inReview = addUp(beside.filter(side => side.group === 'submitted'));
+  const unsynced = addUp(beside.filter(side => isWaiting(side.group)));
+  const notYet = [
+    inReview.logs > 0 && `${spellFootage(inReview.drilled)} awaiting review`,
+    unsynced.logs > 0 && `${spellFootage(unsynced.drilled)} waiting to sync`,
+  ].filter(Boolean);
+  return (
+    <Card
+      testID="own-week"
+      className="gap-2 p-4"
+      onPress={() => navigator.navigate('ProductionDetail', viewParams(view))}
+    >
+      <View className="flex-row items-center gap-2">
+        <AppText variant="overline" className="flex-1">{`My week · ${spellRange(view)}`}</AppText>
+        <Icon glyph={ChevronRightIcon} />
+      </View>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <Fact large className="grow" label="Drilled" value={spellFootage(total.drilled)} />
+        <Fact large className="grow" label="Installed" value={spellFootage(total.installed)} />
+      </View>
+      <AppText variant="caption" tabular>
+        {`From ${counted(total.logs, 'approved log')}.${notYet.length > 0 ? ` Not counted yet: ${notYet.join(', ')}.` : ''}`}
+      </AppText>
+      {!complete && (
+        <AppText variant="caption" ink="warning">
+          The first sync has not finished, so logs may be missing.
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { and, between, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../../../infrastructure/database/bulk';
+import { confirmedLogs as confirmed, workingLogs as working } from '../../../infrastructure/database/schema';
+import { isWaiting, type LogGroup } from '../domain/logGroups';
+import type { Selection } from '../domain/selection';
+
+export type LogTable = typeof confirmed | typeof working;
+
+function selected(logs: LogTable, { from, to, authorId, orderIds, approver, scope }: Selection): SQL | undefined {
+  return and(
+    between(logs.log_date, from, to),
+    authorId === undefined ? undefined : eq(logs.author_id, authorId),
+    orderIds && isAmong(logs.work_order_id, orderIds),
+    approver &&
+      or(
+        eq(logs.approver_id, approver.userId),
+        and(isNull(logs.approver_id), isAmong(logs.work_order_id, approver.orderIds)),
+      ),
+    scope && or(eq(logs.approver_id, scope.userId), isAmong(logs.work_order_id, scope.orderIds)),
+  );
+}
+
+/** For a working copy: its confirmed log exists and meets `condition`. */
+function confirmedAs(condition: SQL | undefined): SQL {
+  return sql`exists (select 1 from ${confirmed} where ${and(eq(confirmed.id, working.id), condition)})`;
+}
+
+const WAITING_GROUP = sql`case
+  when ${working.status} = 'approved' and not ${confirmedAs(inArray(confirmed.status, ['approved', 'archived']))}
+    then 'approving'
+  when ${working.version} > 1 and not ${confirmedAs(sql`${confirmed.version} >= ${working.version}`)}
+    then 'correcting'
+  else 'changing' end`;
+
+// By rowid, which every index carries, so that the logs themselves are not read.
+const UNCHANGED_HERE = sql`${confirmed}.rowid not in
+  (select held.rowid from ${working} cross join ${confirmed} held on held.id = ${working.id})`;
+
+/** The table that holds a group's logs, and the condition that picks them. */
+export function logsOf(selection: Selection, group: LogGroup): { logs: LogTable; where: SQL | undefined } {
+  if (isWaiting(group)) {
+    const inView = or(selected(working, selection), confirmedAs(selected(confirmed, selection)));
+    return { logs: working, where: and(ne(working.status, 'draft'), eq(WAITING_GROUP, group), inView) };
+  }
+  const status = {
+    counted: inArray(confirmed.status, selection.countArchived ? ['approved', 'archived'] : ['approved']),
+    archived: eq(confirmed.status, 'archived'),
+    submitted: and(eq(confirmed.status, 'submitted'), UNCHANGED_HERE),
+    rejected: and(eq(confirmed.status, 'rejected'), UNCHANGED_HERE),
+  }[group];
+  return { logs: confirmed, where: and(status, selected(confirmed, selection)) };
+}
