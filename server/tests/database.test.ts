@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { NewerDatabaseError, openDatabase, SCHEMA_VERSION, TABLES } from '../database/open';
+import { Mirror } from './support/mirror';
+import { freshDatabase, logBody, startCompany, startServer } from './support/server';
+
+let folder;
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'bore-log-'));
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+const addCompany = (db, changes, name) =>
+  db.insertInto('companies').values({ id: name, name, active: 1, created_at: '', seq: changes.next() }).execute();
+const namesIn = async store =>
+  (await store.db.selectFrom('companies').select('name').orderBy('seq').execute()).map(row => row.name);
+
+test('writes that share a commit fail alone, and closing waits for them', async () => {
+  const { where, drop } = await freshDatabase(join(folder, 'data.db'));
+  const store = await openDatabase(where);
+  const writes = Promise.allSettled([
+    store.write((db, changes) => addCompany(db, changes, 'first')),
+    store.write(async (db, changes) => {
+      await addCompany(db, changes, 'half done');
+      await addCompany(db, changes, 'first');
+    }),
+    store.write((db, changes) => addCompany(db, changes, 'third')),
+  ]);
+  await store.close();
+  expect((await writes).map(write => write.status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  const reopened = await openDatabase(where);
+  expect(await namesIn(reopened)).toEqual(['first', 'third']);
+  await reopened.close();
+  await drop();
+});
+
+test('two servers on one database miss no write in a pull, and double none', async () => {
+  const { where, drop } = await freshDatabase(join(folder, 'data.db'));
+  const one = await startCompany({ where });
+  const two = await startServer({ where });
+  const workers = [one.worker, two.signedIn(one.worker.session)];
+  const mirror = new Mirror(workers[1]);
+  // SQLite waits for a lock without yielding, so two servers in one process must take turns on it.
+  const together =
+    'url' in where
+      ? tasks => Promise.all(tasks.map(task => task()))
+      : tasks => tasks.reduce((last, task) => last.then(task), Promise.resolve());
+  const ids = [];
+  for (let round = 0; round < 20; round++) {
+    const bodies = Array.from({ length: 5 }, () => logBody(one.order));
+    const writes = bodies.flatMap(body =>
+      workers.map(worker => async () => ids.push((await worker.ok('PUT', `/bore-logs/${randomUUID()}`, body)).id)),
+    );
+    await together([...writes, () => mirror.page(3).then(() => mirror.catchUp(3))]);
+  }
+  await mirror.catchUp();
+  await Promise.all([one.close(), two.close()]);
+  await drop();
+  expect(mirror.sent).toHaveLength(100);
+  expect(mirror.sent.sort()).toEqual([...new Set(ids)].sort());
+});
+
+describe('a SQLite file', () => {
+  test('is synced on commit, private, and holds just the listed tables', async () => {
+    const store = await openDatabase({ file: join(folder, 'new', 'data.db') });
+    await store.write((db, changes) => addCompany(db, changes, 'first'));
+    const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(store.db);
+    expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
+    const modes = ['.', ...readdirSync(join(folder, 'new'))].map(name =>
+      statSync(join(folder, 'new', name))
+        .mode.toString(8)
+        .slice(-3),
+    );
+    expect(modes).toEqual(['700', '600', '600', '600']);
+    const tables = await store.db.introspection.getTables();
+    expect(tables.map(table => table.name).sort()).toEqual([...TABLES, 'migrations'].sort());
+    await store.close();
+  });
+
+  test('from a newer release is refused, untouched', async () => {
+    const file = join(folder, 'data.db');
+    const store = await openDatabase({ file });
+    await sql`insert into migrations values (${SCHEMA_VERSION})`.execute(store.db);
+    await store.close();
+    const before = readFileSync(file);
+    await expect(openDatabase({ file })).rejects.toThrow(NewerDatabaseError);
+    expect(readFileSync(file).equals(before)).toBe(true);
+  });
+
+  test('that is full refuses writes with an error that devices retry, and takes them later', async () => {
+    const s = await startCompany({ where: { file: join(folder, 'data.db') } });
+    const [id, body] = [randomUUID(), logBody(s.order, { notes: 'n'.repeat(10_000) })];
+    await sql`pragma max_page_count = 1`.execute(s.store.db);
+    expect((await s.worker.call('PUT', `/bore-logs/${id}`, body)).status).toBe(500);
+    expect((await s.worker.ok('GET', '/sync/pull')).bore_logs).toBeUndefined();
+    await sql`pragma max_page_count = 100000`.execute(s.store.db);
+    expect((await s.worker.ok('PUT', `/bore-logs/${id}`, body)).revision).toBe(1);
+    await s.close();
+  });
+});
