@@ -91,8 +91,12 @@ export class TestDevice {
     return state.services.get(key);
   }
 
-  async signIn(user: { email: string }, server = 'http://127.0.0.1') {
-    await this.access.signIn({ server, email: user.email, password: PASSWORD });
+  enter(user: { email: string }, server = 'http://127.0.0.1') {
+    return this.access.signIn({ server, email: user.email, password: PASSWORD });
+  }
+
+  async signIn(user: { email: string }, server?: string) {
+    await this.enter(user, server);
     await this.sync();
     return this;
   }

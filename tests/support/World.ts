@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { databaseFile } from '../../server/cli/storage';
 import type { BoreLog, Correction, PdfDocument } from '../../src/domain/boreLog';
 import type { Role } from '../../src/domain/directory';
 import { logContentSchema, type LogContent } from '../../src/domain/logContent';
@@ -55,7 +56,7 @@ export class World {
   }
 
   get serverFile() {
-    return join(this.directory, 'server.db');
+    return databaseFile(this.directory);
   }
 
   async end() {

@@ -2,7 +2,7 @@ import { LIMITS } from '../../../domain/limits';
 import type { PullPage, PullQuery } from '../../../domain/syncWire';
 import { Allowance } from '../domain/Allowance';
 import { countWaitingLogs } from '../domain/planBatch';
-import { recheckLog } from './recheckLog';
+import { recheckAll } from './recheck';
 import type { SyncContext } from './SyncContext';
 import type { SyncLedger } from './SyncLedger';
 
@@ -77,14 +77,8 @@ export class PullChanges {
     if (page.has_more) {
       return;
     }
-    for (
-      let logs = rechecking ? await ledger.takeRechecks() : [];
-      logs.length > 0;
-      logs = await ledger.takeRechecks()
-    ) {
-      for (const log of logs) {
-        await recheckLog(ledger, outbox, log);
-      }
+    if (rechecking) {
+      await recheckAll(ledger, outbox);
     }
     for (const { bore_log_id, version } of page.owed_pdfs ?? []) {
       await outbox.queuePdf(ledger, bore_log_id, version, false);

@@ -4,6 +4,7 @@ import { looksTheSame, upsertOf, type Outbox } from '../../../domain/queue/Outbo
 import { isFieldWork, writesOf, type StatusPayload } from '../../../domain/queue/syncItem';
 import { findProblems } from '../../../domain/validation';
 import { listChanges, notApplied, NOTICES, typedIn } from '../domain/noticeTexts';
+import { byLog } from '../domain/planBatch';
 import { Rescue } from './Rescue';
 import type { SyncLedger } from './SyncLedger';
 
@@ -25,8 +26,8 @@ function descendsFrom(server: BoreLog, ours: BoreLog): boolean {
   );
 }
 
-/** After a server restore: squares one log, as this device had it confirmed `before`, with what the server has now. */
-export async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: BoreLog): Promise<void> {
+/** Squares one log, as this device had it confirmed `before`, with what the server has now. */
+async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: BoreLog): Promise<void> {
   const { confirmed: server, working, shown, items } = await ledger.hold(before.id);
   const writes = writesOf(items);
   const [head] = writes;
@@ -51,9 +52,7 @@ export async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: Bor
   }
   const submit = resubmission(ours);
   if (!server) {
-    const orderLost = ours.work_order_id !== null && !(await ledger.hasOrder(ours.work_order_id));
-    await rescue.sendAnew(orderLost ? { ...ours, work_order_id: null } : ours, ours.id, orderLost ? undefined : submit);
-    return orderLost ? rescue.tell(ours, NOTICES.orderLostInRestore) : undefined;
+    return rescue.sendAnew(ours, ours.id, submit);
   }
   if (isEditable(server.status) && (server.updated_at < before.updated_at || sameContent(server, before))) {
     const edited = { ...server, ...contentOf(ours) };
@@ -71,5 +70,34 @@ export async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: Bor
     await (ours.version > server.version
       ? rescue.tell(ours, NOTICES.correctionLostInRestore, listChanges(server, ours).join('\n'))
       : rescue.keepAsCopy(ours, NOTICES.editLostInRestore));
+  }
+}
+
+/** A log that the server lacks, on an order that it lacks too, would be refused. It goes as a draft instead. */
+async function recheckOrder(ledger: SyncLedger, outbox: Outbox, logId: string): Promise<void> {
+  const { confirmed, shown, items } = await ledger.hold(logId);
+  const writes = writesOf(items);
+  if (
+    !confirmed &&
+    shown?.work_order_id &&
+    writes[0]?.op === 'upsert' &&
+    !(await ledger.hasOrder(shown.work_order_id))
+  ) {
+    const rescue = new Rescue(ledger, outbox);
+    await ledger.removeItems(writes.map(item => item.id));
+    await rescue.sendAnew({ ...shown, work_order_id: null }, logId, undefined);
+    await rescue.tell(shown, NOTICES.orderLostInRestore, typedIn(writes));
+  }
+}
+
+/** Once a restored server has been pulled in full: queues whatever of this user's it lacks. */
+export async function recheckAll(ledger: SyncLedger, outbox: Outbox): Promise<void> {
+  for (let logs = await ledger.takeRechecks(); logs.length > 0; logs = await ledger.takeRechecks()) {
+    for (const log of logs) {
+      await recheckLog(ledger, outbox, log);
+    }
+  }
+  for (const logId of byLog(await ledger.outline()).keys()) {
+    await recheckOrder(ledger, outbox, logId);
   }
 }
