@@ -24,7 +24,10 @@ test('a log submitted in airplane mode reads "submitted (pending)" and counts on
   expect(logs[0].stations.map(row => row.station)).toEqual(['0+00', '0+50', '1+00']);
 });
 
-test('32 stations cost one number and one key each, and the focused row stays in sight', async ({ crew, openDevice }) => {
+test('32 stations cost one number and one key each, and the focused row stays in sight', async ({
+  crew,
+  openDevice,
+}) => {
   const phone = await openDevice(crew.worker, { size: 'small' });
   const { page } = phone;
   await expect(page.getByText('WO-100').first()).toBeVisible();
@@ -59,11 +62,19 @@ test('32 stations cost one number and one key each, and the focused row stays in
     conduit_size_in: 1.25,
     conduit_type: 'HDPE SDR 11',
     conduit_count: 1,
-    stations: depths.map((depth_ft, row) => ({ station: feetToStation(1200 + row * 50), depth_ft, offset_ft: -2, direction: 'NE' })),
+    stations: depths.map((depth_ft, row) => ({
+      station: feetToStation(1200 + row * 50),
+      depth_ft,
+      offset_ft: -2,
+      direction: 'NE',
+    })),
   });
 });
 
-test('a depth of −3 blocks Submit at its field, and 600 installed on 400 needs confirming', async ({ crew, openDevice }) => {
+test('a depth of −3 blocks Submit at its field, and 600 installed on 400 needs confirming', async ({
+  crew,
+  openDevice,
+}) => {
   const { page } = await openDevice(crew.worker);
   await expect(page.getByText('WO-100').first()).toBeVisible();
   const editor = await Editor.startNew(page);
@@ -75,17 +86,24 @@ test('a depth of −3 blocks Submit at its field, and 600 installed on 400 needs
 
   await editor.field('Depth 2').fill('3');
   await editor.button('Submit').click();
-  await expect(page.getByRole('dialog')).toContainText('more than 10% over drilled footage: 600 ft installed, 400 ft drilled');
+  await expect(page.getByRole('dialog')).toContainText(
+    'more than 10% over drilled footage: 600 ft installed, 400 ft drilled',
+  );
   await editor.button('Cancel').click();
   await editor.button('Submit').click();
   await editor.button('Confirm and submit').click();
-  await expect.poll(async () => (await crew.onServer()).logs).toMatchObject([{ status: 'submitted', installed_ft: 600 }]);
+  await expect
+    .poll(async () => (await crew.onServer()).logs)
+    .toMatchObject([{ status: 'submitted', installed_ft: 600 }]);
 });
 
 test('saving never rewrites a number that is typed key by key', async ({ crew, openDevice }) => {
   const { page } = await openDevice(crew.worker);
   const editor = await Editor.startNew(page);
-  for (const [name, text] of [['Depth 1', '4.05'], ['Offset 1', '-0.5']]) {
+  for (const [name, text] of [
+    ['Depth 1', '4.05'],
+    ['Offset 1', '-0.5'],
+  ]) {
     await editor.field(name).click();
     for (const [at, key] of [...text].entries()) {
       await page.keyboard.type(key);
@@ -157,7 +175,10 @@ test('text past a limit is refused whole, and what was there stays', async ({ cr
   await editor.saved();
 });
 
-test('a signature is drawn once, and the next bore starts from the last and signs with a tap', async ({ crew, openDevice }) => {
+test('a signature is drawn once, and the next bore starts from the last and signs with a tap', async ({
+  crew,
+  openDevice,
+}) => {
   const second = await crew.addOrder('WO-200', 'Depot Road');
   const phone = await openDevice(crew.worker);
   const { page } = phone;
@@ -187,7 +208,9 @@ test('a signature is drawn once, and the next bore starts from the last and sign
   await editor.button('Use my signature').click();
   await editor.button('Submit').click();
 
-  await expect.poll(async () => (await crew.onServer()).logs.map(log => log.status)).toEqual(['submitted', 'submitted']);
+  await expect
+    .poll(async () => (await crew.onServer()).logs.map(log => log.status))
+    .toEqual(['submitted', 'submitted']);
   const [first, next] = (await crew.onServer()).logs;
   expect(first.author_signature).toMatch(/^M\d+ \d+l0 1( -?\d+ -?\d+){10,}$/);
   expect(next).toMatchObject({ author_signature: first.author_signature, conduit_type: 'HDPE' });

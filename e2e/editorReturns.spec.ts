@@ -11,13 +11,23 @@ test('a rejected log shows its reason, cannot be deleted, and is submitted again
   await expect(editor.button('Delete')).toHaveCount(0);
   await editor.field('Drilled ft').fill('410');
   await editor.button('Submit').click();
-  await expect.poll(async () => (await crew.onServer()).logs).toMatchObject([{ id: log.id, status: 'submitted', drilled_ft: 410 }]);
+  await expect
+    .poll(async () => (await crew.onServer()).logs)
+    .toMatchObject([{ id: log.id, status: 'submitted', drilled_ft: 410 }]);
 });
 
-test('an open editor shows another device’s change, and follows its own text to a copy after a conflict', async ({ crew, openDevice }) => {
+test('an open editor shows another device’s change, and follows its own text to a copy after a conflict', async ({
+  crew,
+  openDevice,
+}) => {
   const log = await crew.addLog('draft');
   const elsewhere = (notes: string) =>
-    crew.worker.call('PUT', `/bore-logs/${log.id}`, { ...sampleContent(crew.order), client_key: log.client_key, version: 1, notes });
+    crew.worker.call('PUT', `/bore-logs/${log.id}`, {
+      ...sampleContent(crew.order),
+      client_key: log.client_key,
+      version: 1,
+      notes,
+    });
   const phone = await openDevice(crew.worker);
   await phone.goto(`/logs/${log.id}`);
   const editor = new Editor(phone.page);
@@ -43,7 +53,10 @@ test('an open editor shows another device’s change, and follows its own text t
     .toEqual(['From the phone: submitted', 'From the tablet again: draft']);
 });
 
-test('a correction needs a change and a reason, asks before it is discarded, and saves once', async ({ crew, openDevice }) => {
+test('a correction needs a change and a reason, asks before it is discarded, and saves once', async ({
+  crew,
+  openDevice,
+}) => {
   const log = await crew.addLog('approved');
   const phone = await openDevice(crew.supervisor);
   await phone.goto(`/logs/${log.id}`);
@@ -68,9 +81,16 @@ test('a correction needs a change and a reason, asks before it is discarded, and
   await editor.doubleTap('Save correction');
 
   await expect(phone.page).toHaveURL(new RegExp(`/logs/${log.id}$`));
-  await expect.poll(async () => (await crew.onServer()).corrections).toMatchObject([
-    { version: 2, reason: 'Measured again with the wheel', before: { drilled_ft: 400 }, after: { drilled_ft: 420, stations: log.stations.map(({ station }) => ({ station })) } },
-  ]);
+  await expect
+    .poll(async () => (await crew.onServer()).corrections)
+    .toMatchObject([
+      {
+        version: 2,
+        reason: 'Measured again with the wheel',
+        before: { drilled_ft: 400 },
+        after: { drilled_ft: 420, stations: log.stations.map(({ station }) => ({ station })) },
+      },
+    ]);
 });
 
 test('an administrator’s correction can move a log, and a worker gets no form', async ({ crew, openDevice }) => {

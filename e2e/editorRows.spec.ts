@@ -2,7 +2,10 @@ import { unpackLog } from '../src/domain/packedLog';
 import { Editor, manyStations } from './support/Editor';
 import { expect, test } from './support/fixtures';
 
-test('after a reorder, removing a middle row while editing another takes the right one', async ({ crew, openDevice }) => {
+test('after a reorder, removing a middle row while editing another takes the right one', async ({
+  crew,
+  openDevice,
+}) => {
   const phone = await openDevice(crew.worker, { size: 'small' });
   const editor = await Editor.startNew(phone.page);
   await editor.typeBore([1, 2, 3, 4]);
@@ -18,12 +21,14 @@ test('after a reorder, removing a middle row while editing another takes the rig
 
   await editor.saved();
   await editor.button('Back').click();
-  await expect.poll(async () => (await crew.onServer()).logs.map(unpackLog)).toMatchObject([
-    {
-      stations: [{ station: '0+50' }, { station: '0+00', note: 'Handhole' }, { station: '1+50', depth_ft: null }],
-      typed: { 'stations.2.depth_ft': '4 6' },
-    },
-  ]);
+  await expect
+    .poll(async () => (await crew.onServer()).logs.map(unpackLog))
+    .toMatchObject([
+      {
+        stations: [{ station: '0+50' }, { station: '0+00', note: 'Handhole' }, { station: '1+50', depth_ft: null }],
+        typed: { 'stations.2.depth_ft': '4 6' },
+      },
+    ]);
 });
 
 test('a removed row comes back in its place with Undo', async ({ crew, openDevice }) => {
@@ -68,7 +73,10 @@ test('a row is dragged by its handle with a finger or a mouse, and opens nothing
   expect(await editor.column('Depth')).toEqual(['2', '3', '1', '4', '']);
 });
 
-test('in 2,000 stations few rows are drawn, Submit finds a far error, and one more is refused', async ({ crew, openDevice }) => {
+test('in 2,000 stations few rows are drawn, Submit finds a far error, and one more is refused', async ({
+  crew,
+  openDevice,
+}) => {
   const stations = manyStations(2000);
   stations[1499].depth_ft = 450;
   const log = await crew.addLog('draft', { stations });
@@ -86,5 +94,7 @@ test('in 2,000 stations few rows are drawn, Submit finds a far error, and one mo
   await editor.field('Depth 1500').fill('4.5');
   await editor.button('Submit').click();
   await expect.poll(async () => (await crew.onServer()).logs[0].status).toBe('submitted');
-  expect(unpackLog((await crew.onServer()).logs[0]).stations).toEqual(stations.with(1499, { ...stations[1499], depth_ft: 4.5 }));
+  expect(unpackLog((await crew.onServer()).logs[0]).stations).toEqual(
+    stations.with(1499, { ...stations[1499], depth_ft: 4.5 }),
+  );
 });

@@ -5,7 +5,12 @@ import { feetToStation } from '../../src/domain/stationing';
 /** Readings every 10 ft. */
 export function manyStations(count: number) {
   return Array.from({ length: count }, (_, row) =>
-    stationSchema.parse({ station: feetToStation(row * 10), depth_ft: 3 + (row % 7) / 2, offset_ft: 2, direction: 'N' }),
+    stationSchema.parse({
+      station: feetToStation(row * 10),
+      depth_ft: 3 + (row % 7) / 2,
+      offset_ft: 2,
+      direction: 'N',
+    }),
   );
 }
 
