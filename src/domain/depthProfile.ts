@@ -36,13 +36,13 @@ const ROOM = { depthLabel: 16, stationDigit: 7, betweenLabels: 22, dot: 5 };
 const MAX_DEPTH_FT = 100;
 
 /** The smallest of 1, 2, 5, 10, 20… that cuts `range` into `parts` or fewer. */
-function roundStep(range: number, parts: number): number {
+export function roundStep(range: number, parts: number): number {
   const least = Math.max(1, range / Math.max(1, Math.floor(parts)));
   const magnitude = 10 ** Math.floor(Math.log10(least));
   return magnitude * ([1, 2, 5].find(factor => factor * magnitude >= least) ?? 10);
 }
 
-function multiples(step: number, from: number, to: number): number[] {
+export function multiples(step: number, from: number, to: number): number[] {
   const first = Math.ceil(from / step);
   return Array.from({ length: Math.floor(to / step) - first + 1 }, (_, index) => (first + index) * step);
 }

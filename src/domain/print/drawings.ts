@@ -18,12 +18,12 @@ export function drawing(size: Size, shapes: string[], box: Size = size): Piece {
   return { html: `<svg ${frame} font-family="${FONT_FAMILY}">${shapes.join('')}</svg>`, height: size.height };
 }
 
-function stroke(path: string, color: string, width: number): string {
+export function stroke(path: string, color: string, width: number): string {
   const pen = `stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"`;
   return `<path d="${escapeHtml(path)}" fill="none" ${pen}/>`;
 }
 
-function caption(text: string, x: number, y: number, anchor: 'middle' | 'end'): string {
+export function caption(text: string, x: number, y: number, anchor: 'middle' | 'end'): string {
   return `<text x="${x}" y="${y}" font-size="7" fill="${INK.quiet}" text-anchor="${anchor}">${escapeHtml(text)}</text>`;
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, ChevronRightIcon, Fact, Icon, Unloaded } from '../../../components';
+import { AppText, Unloaded } from '../../../components';
 import { counted } from '../../../domain/plural';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
@@ -11,6 +10,7 @@ import { thisWeek, viewParams } from '../domain/productionView';
 import { addUp, spellFootage } from '../domain/tally';
 import { useSummary } from '../hooks/useSummary';
 import { useToday } from '../hooks/useToday';
+import { TotalsCard } from './TotalsCard';
 
 /** The signed-in user's own production this week, by the query that their supervisor's screen uses. */
 export function OwnWeekCard(): ReactElement | null {
@@ -30,19 +30,12 @@ export function OwnWeekCard(): ReactElement | null {
     unsynced.logs > 0 && `${spellFootage(unsynced.drilled)} waiting to sync`,
   ].filter(Boolean);
   return (
-    <Card
+    <TotalsCard
       testID="own-week"
-      className="gap-2 p-4"
+      total={total}
+      heading={<AppText variant="overline">{`My week · ${spellRange(view)}`}</AppText>}
       onPress={() => navigator.navigate('ProductionDetail', viewParams(view))}
     >
-      <View className="flex-row items-center gap-2">
-        <AppText variant="overline" className="flex-1">{`My week · ${spellRange(view)}`}</AppText>
-        <Icon glyph={ChevronRightIcon} />
-      </View>
-      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-        <Fact large className="grow" label="Drilled" value={spellFootage(total.drilled)} />
-        <Fact large className="grow" label="Installed" value={spellFootage(total.installed)} />
-      </View>
       <AppText variant="caption" tabular>
         {`From ${counted(total.logs, 'approved log')}.${notYet.length > 0 ? ` Not counted yet: ${notYet.join(', ')}.` : ''}`}
       </AppText>
@@ -51,6 +44,6 @@ export function OwnWeekCard(): ReactElement | null {
           The first sync has not finished, so logs may be missing.
         </AppText>
       )}
-    </Card>
+    </TotalsCard>
   );
 }

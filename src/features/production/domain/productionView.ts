@@ -46,7 +46,7 @@ export function thisWeek(today: Day): ProductionView {
   return { ...DEFAULTS, ...periodAround('week', today) };
 }
 
-export function knownFor(filter: Filter, { users, companies, divisions, workOrders }: Roster): Map<string, unknown> {
+function knownFor(filter: Filter, { users, companies, divisions, workOrders }: Roster): Map<string, unknown> {
   return { worker: users, supervisor: users, company: companies, division: divisions, order: workOrders }[filter];
 }
 

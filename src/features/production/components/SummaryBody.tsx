@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Chip, useIsWide } from '../../../components';
+import type { Summary } from '../domain/report';
+import { spellCounted, spellTrend } from '../domain/wording';
+import type { ViewControl } from '../hooks/useView';
+import { BesideTotals } from './BesideTotals';
+import { PeopleTable } from './PeopleTable';
+import { TimelineChart } from './TimelineChart';
+import { TotalsCard } from './TotalsCard';
+
+/** A phone puts the people first, since they are what it was taken out for. */
+export function SummaryBody({ summary, control }: { summary: Summary; control: ViewControl }): ReactElement {
+  const wide = useIsWide();
+  const { view, change, open } = control;
+  const totals = (
+    <TotalsCard testID="production-headline" total={summary.total} onPress={() => open({})}>
+      <AppText variant="caption" tabular>
+        {[spellCounted(summary.total.logs, summary.view), spellTrend(summary)].filter(Boolean).join(' · ')}
+      </AppText>
+    </TotalsCard>
+  );
+  const chart = summary.total.logs > 0 && <TimelineChart timeline={summary.timeline} onOpen={open} />;
+  const beside = <BesideTotals summary={summary} control={control} />;
+  return (
+    <View className="gap-3">
+      {wide ? (
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-3">
+            {totals}
+            {chart}
+          </View>
+          <View className="w-96">{beside}</View>
+        </View>
+      ) : (
+        totals
+      )}
+      <View className="flex-row gap-2">
+        {(['worker', 'supervisor'] as const).map(by => (
+          <Chip key={by} label={`By ${by}`} selected={view.by === by} onPress={() => change({ by })} />
+        ))}
+      </View>
+      <PeopleTable summary={summary} control={control} />
+      {!wide && beside}
+      {!wide && chart}
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import { describeChanges, spellChange } from '../../../domain/correctionSummary';
+import type { Role } from '../../../domain/directory';
+import { counted } from '../../../domain/plural';
+import type { Roster } from '../../../domain/Roster';
+import { spellRange } from './dayRange';
+import { SIDE_LABELS } from './logGroups';
+import { personLabeller, spellPerson, type FigureColumn, type Figures } from './people';
+import { FILTER_LABELS, FILTERS, type Filter, type ProductionView } from './productionView';
+import type { ReportedLog, Summary } from './report';
+import { seesCrews, type Viewer } from './selection';
+import { spellDifference, spellHundredths } from './tally';
+
+export interface Freshness {
+  lastSyncedAt: number | null;
+  complete: boolean;
+  remaining: number;
+}
+
+export const FIGURE_COLUMNS: Record<FigureColumn, { heading: string; spell: (row: Figures) => string }> = {
+  logs: { heading: 'Logs', spell: row => row.logs.toLocaleString('en-US') },
+  drilled: { heading: 'Drilled ft', spell: row => spellHundredths(row.drilled) },
+  installed: { heading: 'Installed ft', spell: row => spellHundredths(row.installed) },
+  days: { heading: 'Days', spell: row => row.days.toLocaleString('en-US') },
+  rate: { heading: 'Ft per day', spell: row => spellHundredths(row.rate) },
+  change: { heading: 'Change ft', spell: row => spellDifference(row.change) },
+};
+
+export function spellScope(role: Role): string {
+  if (role === 'admin') {
+    return 'All work orders';
+  }
+  return role === 'supervisor' ? 'Your work orders and logs you approved' : 'Your own logs';
+}
+
+export function spellCounted(logs: number, { archived }: Pick<ProductionView, 'archived'>): string {
+  return counted(logs, archived ? 'approved or archived log' : 'approved log');
+}
+
+/** "+120 ft (+12%) drilled against Dec 28 – Jan 3". Null when there is no period before. */
+export function spellTrend({ total, before }: Summary): string | null {
+  const percent = total.drilledBefore > 0 ? Math.round((100 * total.change) / total.drilledBefore) : 0;
+  const share = percent === 0 ? '' : ` (${spellDifference(percent * 100)}%)`;
+  return before && `${spellDifference(total.change)} ft drilled${share} against ${spellRange(before)}`;
+}
+
+export function spellIncomplete({ remaining }: Freshness): string {
+  const toCome = remaining > 0 ? ` About ${counted(remaining, 'log')} still to come.` : '';
+  return `This device has not finished its first sync, so these totals may be too low.${toCome}`;
+}
+
+export function spellFreshness(freshness: Freshness, spellTime: (moment: number) => string): string {
+  return freshness.complete && freshness.lastSyncedAt !== null
+    ? `Last synced ${spellTime(freshness.lastSyncedAt)}`
+    : spellIncomplete(freshness);
+}
+
+export function filterNamer(roster: Roster): (filter: Filter, id: string) => string {
+  const labelOf = personLabeller(roster);
+  return (filter, id) => {
+    switch (filter) {
+      case 'company':
+        return roster.companies.get(id)?.name ?? '';
+      case 'division':
+        return roster.divisions.get(id)?.name ?? '';
+      case 'order':
+        return roster.orderLabel(id);
+      default:
+        return spellPerson(labelOf(id));
+    }
+  };
+}
+
+/** "Worker: José Núñez", for each filter in force. */
+export function activeFilters(view: ProductionView, roster: Roster): { filter: Filter; text: string }[] {
+  const nameOf = filterNamer(roster);
+  return FILTERS.flatMap(filter => {
+    const id = view[filter];
+    return id ? [{ filter, text: `${FILTER_LABELS[filter]}: ${nameOf(filter, id)}` }] : [];
+  });
+}
+
+/** What the figures cover, for a reader who has the file and not the screen. */
+export function coverage(view: ProductionView, { me, roster }: Viewer): string[] {
+  return [
+    spellScope(me.role),
+    ...activeFilters(view, roster).map(({ text }) => text),
+    view.archived ? 'Approved and archived logs' : 'Approved logs',
+  ];
+}
+
+/** A breakdown is named for its group or its person; `covers` says what else narrows it. */
+export function breakdownHeading(view: ProductionView, { me, roster }: Viewer): { title: string; covers: string } {
+  const personId = view.show === 'counted' ? view[view.by] : undefined;
+  const group = view.show === 'counted' ? 'Production' : SIDE_LABELS[view.show];
+  const others = activeFilters(view, roster).filter(({ filter }) => !personId || filter !== view.by);
+  const part = personId ? [view.by === 'worker' ? 'As author' : 'As approver'] : [];
+  return {
+    title: personId ? filterNamer(roster)(view.by, personId) : group,
+    covers: [...others.map(({ text }) => text), ...(seesCrews(me) ? part : []), spellScope(me.role)].join(' · '),
+  };
+}
+
+export function spellCorrections(log: ReportedLog, roster: Roster): string[] {
+  return log.corrections
+    .flatMap(({ before, after }) => describeChanges(before, after, id => roster.order(id)?.number))
+    .map(spellChange);
+}
