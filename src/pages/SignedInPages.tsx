@@ -10,7 +10,7 @@ import {
   UsersScreen,
 } from '../features/admin';
 import { CorrectionScreen } from '../features/bore-logs';
-import { PdfScreen } from '../features/documents';
+import { ArchiveOrderScreen, PdfScreen } from '../features/documents';
 import { ProductionDetailScreen } from '../features/production';
 import { HeldWorkScreen } from '../features/sync';
 import { OwnLogsScreen, WorkOrderScreen, WorkOrdersScreen } from '../features/work-orders';
@@ -34,6 +34,7 @@ export function SignedInPages(): ReactElement {
       <Stack.Screen name="Log" component={LogPage} />
       <Stack.Screen name="Correction" component={CorrectionScreen} />
       <Stack.Screen name="Pdf" component={PdfScreen} />
+      {me.role !== 'worker' && <Stack.Screen name="ArchiveOrder" component={ArchiveOrderScreen} />}
       {me.role !== 'billing' && <Stack.Screen name="ProductionDetail" component={ProductionDetailScreen} />}
       {me.role === 'admin' && (
         <Stack.Group>

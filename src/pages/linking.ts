@@ -22,6 +22,7 @@ export const signedInLinks: LinkingOptions<StackRoutes> = {
       Correction: 'logs/:id/correct',
 
       Pdf: 'logs/:id/pdf',
+      ArchiveOrder: 'archive/:id',
 
       ProductionDetail: 'production/detail',
 

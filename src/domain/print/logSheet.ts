@@ -23,8 +23,8 @@ export interface LogSheet {
   nameOf(userId: string): string;
   /** Names the orders in a correction that moved the log. */
   orderNumberOf?(workOrderId: string): string | undefined;
-  /** The log has changes that the server has not confirmed, so an approval on it is not yet one. */
-  unconfirmed?: boolean;
+  /** Made for a look on this device only, so it must not pass for the approved PDF. */
+  preview?: boolean;
 }
 
 const NOTHING = '—';
@@ -34,13 +34,13 @@ function shares(...sizes: number[]): Column[] {
   return sizes.map(share => ({ share }));
 }
 
-function standing({ version, unconfirmed }: LogSheet, { status }: LogAtVersion): Cell {
+function standing({ version, preview }: LogSheet, { status }: LogAtVersion): Cell {
   const caption = (words: string): CellPart => styled('body', `${words}Version ${version}`);
   if (status !== 'approved' && status !== 'archived') {
     return [styled('alert', 'NOT APPROVED'), caption(`${UNAPPROVED[status]} · `)];
   }
-  return unconfirmed
-    ? [styled('alert', 'PREVIEW'), caption('Waiting to sync · ')]
+  return preview
+    ? [styled('alert', 'PREVIEW'), caption('Not the filed PDF · ')]
     : [styled('good', 'APPROVED'), caption(status === 'archived' ? 'Archived · ' : '')];
 }
 

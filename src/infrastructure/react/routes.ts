@@ -26,6 +26,7 @@ export type StackRoutes = {
 
   /** Without `document`: the log's current PDF, or its preview. */
   Pdf: { id: string; document?: string };
+  ArchiveOrder: { id: string; from?: string; to?: string; status?: string };
 
   /** What makes up a number on Production. It takes that screen's params. */
   ProductionDetail: TabRoutes['Production'];

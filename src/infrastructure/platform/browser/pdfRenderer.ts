@@ -22,7 +22,7 @@ function startTypesetter(): PdfWorker {
 export function createPdfRenderer(): PdfRenderer {
   return {
     async render(html: string): Promise<Uint8Array> {
-      const pages = await convertPages(html, window as unknown as Parameters<typeof convertPages>[1]);
+      const pages = await convertPages(html, window);
       typesetter ??= startTypesetter();
       return typesetter(pages);
     },

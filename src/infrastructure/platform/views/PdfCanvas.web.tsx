@@ -1,0 +1,42 @@
+import type { PDFPageProxy, RenderTask } from 'pdfjs-dist';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { PdfNotice } from './PdfNotice';
+
+interface PdfCanvasProps {
+  page: PDFPageProxy;
+  /** How many pixels wide to draw it, whatever size it is shown at. */
+  pixels: number;
+}
+
+/** One page, as wide as its parent. It holds a picture only while it is on the screen, since each takes megabytes. */
+export function PdfCanvas({ page, pixels }: PdfCanvasProps): ReactElement {
+  const frame = useRef<HTMLDivElement>(null);
+  const [failed, setFailed] = useState(false);
+  const { width, height } = page.getViewport({ scale: 1 });
+
+  useEffect((): (() => void) => {
+    let drawing: RenderTask | undefined;
+    const watcher = new IntersectionObserver((entries): void => {
+      drawing?.cancel();
+      frame.current?.replaceChildren();
+      if (entries[entries.length - 1]?.isIntersecting) {
+        const viewport = page.getViewport({ scale: pixels / width });
+        const size = { width: viewport.width, height: viewport.height, className: 'block h-full w-full' };
+        const canvas = Object.assign(document.createElement('canvas'), size);
+        drawing = page.render({ canvas, viewport });
+        drawing.promise.then(
+          (): void => frame.current?.replaceChildren(canvas),
+          (error: Error): void => setFailed(error.name !== 'RenderingCancelledException'),
+        );
+      }
+    });
+    if (frame.current) watcher.observe(frame.current);
+    return (): void => {
+      watcher.disconnect();
+      drawing?.cancel();
+    };
+  }, [page, pixels, width]);
+
+  const shape = { aspectRatio: width / height };
+  return failed ? <PdfNotice failed /> : <div ref={frame} aria-hidden className="w-full bg-white" style={shape} />;
+}
