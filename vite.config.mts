@@ -13,6 +13,8 @@ const sqlAsText: Plugin = {
 /** After `rnw`, which makes it `window`, and a worker has none. */
 const globalEverywhere: Plugin = { name: 'global-everywhere', config: () => ({ define: { global: 'globalThis' } }) };
 
+const rolldownOptions = { checks: { bundlerTimings: false } };
+
 export default defineConfig({
   root: 'web',
   base: '/app/',
@@ -45,10 +47,10 @@ export default defineConfig({
     }),
   ],
   css: { postcss: { plugins: [tailwindcss()] } },
-  worker: { format: 'es' },
+  worker: { format: 'es', rolldownOptions },
   optimizeDeps: { exclude: ['@evolu/sqlite-wasm'] },
   build: {
-    rolldownOptions: { checks: { bundlerTimings: false } },
+    rolldownOptions,
     outDir: '../dist/web',
     emptyOutDir: true,
     reportCompressedSize: false,
