@@ -25,6 +25,9 @@ export interface RouteSpec {
   bodyLimit?: number;
 }
 
+/** Parsing the largest body can take a second, which only a signed-in user may ask for. */
+const PUBLIC_BODY_BYTES = 2 ** 20;
+
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type Handler = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
 
@@ -34,7 +37,7 @@ export function route(app: FastifyInstance, line: `${Method} /${string}`, spec: 
     method,
     url,
     handler,
-    bodyLimit: spec.bodyLimit,
+    bodyLimit: spec.access === 'public' ? PUBLIC_BODY_BYTES : spec.bodyLimit,
     config: { access: spec.access },
     schema: {
       summary: spec.summary,

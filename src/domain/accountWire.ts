@@ -72,7 +72,10 @@ export const workOrderInputSchema = z.object({
 });
 
 export const assignmentsInputSchema = z.object({
-  assignments: z.array(z.object({ user_id: idSchema, role_on_order: z.enum(ORDER_ROLES) })).max(2000),
+  assignments: z
+    .array(z.unknown())
+    .max(2000)
+    .pipe(z.array(z.object({ user_id: idSchema, role_on_order: z.enum(ORDER_ROLES) }))),
 });
 
 export const deviceSchema = z.object({

@@ -60,8 +60,9 @@ export const logContentSchema = z.object({
   stations: measuredFields.stations.default([]),
   /** Text that did not parse, by field path ("stations.3.depth_ft"). Its field is null. */
   typed: z
-    .record(z.string().max(40), boundedText(LIMITS.shortText))
+    .record(z.string(), z.unknown())
     .refine(typed => Object.keys(typed).length <= LIMITS.stations * 4, 'Too many entries')
+    .pipe(z.record(z.string().max(40), boundedText(LIMITS.shortText)))
     .default({}),
 });
 /** Everything that an author types. */

@@ -16,10 +16,11 @@ type Extras = Record<number, Partial<Station>>;
 type Column = (number | null)[];
 
 const PACKED_FORM = /^([-\d,]*)\|([-\d,]*)\|([-\d,]*)\|([-0-7]+)\|(.*)$/s;
-const extrasSchema = z.record(
-  z.string(),
-  z.strictObject({ station: z.string(), depth_ft: z.number(), offset_ft: z.number(), note: z.string() }).partial(),
-);
+const extraFields = { station: z.string(), depth_ft: z.number(), offset_ft: z.number(), note: z.string() };
+const extrasSchema = z
+  .record(z.string(), z.unknown())
+  .refine(extras => Object.keys(extras).length <= LIMITS.stations)
+  .pipe(z.record(z.string(), z.strictObject(extraFields).partial()));
 
 function toSteps(column: Column): string {
   let previous = 0;

@@ -14,7 +14,11 @@ const failsWith = (message: string) => ({ code: 1, output: expect.stringContaini
 function contents(file: string) {
   return withSqlite(file, { readonly: true }, db =>
     TABLES.filter(table => table !== 'meta').map(table =>
-      db.prepare(`select * from ${table}`).all().map(row => JSON.stringify(row)).sort(),
+      db
+        .prepare(`select * from ${table}`)
+        .all()
+        .map(row => JSON.stringify(row))
+        .sort(),
     ),
   );
 }
@@ -35,7 +39,8 @@ test('a backup made during writes is one private, whole file with all that was a
   const file = join(scratchFolder(), 'backup.db');
   let backingUp = true;
   const writing = (async () => {
-    while (backingUp) await crew.supervisor.correct(await crew.addLog('approved'), { drilled_ft: 420 }, 'Measured again');
+    while (backingUp)
+      await crew.supervisor.correct(await crew.addLog('approved'), { drilled_ft: 420 }, 'Measured again');
   })();
   const result = await runCommand(server, 'backup', file);
   backingUp = false;
@@ -46,7 +51,9 @@ test('a backup made during writes is one private, whole file with all that was a
     const column = (query: string) => db.prepare(query).pluck().all();
     expect(column('pragma integrity_check')).toEqual(['ok']);
     expect(column('select id from bore_logs')).toEqual(expect.arrayContaining(earlier.map(log => log.id)));
-    expect(column('select id from bore_logs where version = 2 order by 1')).toEqual(column('select bore_log_id from corrections order by 1'));
+    expect(column('select id from bore_logs where version = 2 order by 1')).toEqual(
+      column('select bore_log_id from corrections order by 1'),
+    );
     expect(column('select id from bore_logs, meta where seq > counter')).toEqual([]);
   });
   expect(readdirSync(dirname(file))).toEqual(['backup.db']);
@@ -68,7 +75,9 @@ test('a SQLite backup restores into a new server with every row, the same identi
   expect(page.server_id).toBe(session.server_id);
   expect(page.epoch).not.toBe(session.epoch);
   expect(await supervisor.read(log.id)).toEqual(log);
-  const download = await fetch(`${moved.url}/pdfs/${pdf.id}`, { headers: { authorization: `Bearer ${session.access_token}` } });
+  const download = await fetch(`${moved.url}/pdfs/${pdf.id}`, {
+    headers: { authorization: `Bearer ${session.access_token}` },
+  });
   expect(Buffer.from(await download.arrayBuffer())).toEqual(samplePdf(5000));
   expect((await supervisor.correct(log, { drilled_ft: 420 }, 'Measured again')).version).toBe(2);
 });

@@ -71,7 +71,10 @@ test('on a disk that takes no more, a write gets a 500 and leaves nothing, and i
   let refused: { id: string; status: number } | undefined;
   while (!refused && saved.length < 1000) {
     const id = randomUUID();
-    refused = await crew.worker.draft(content, id).then(() => void saved.push(id), ({ status }) => ({ id, status }));
+    refused = await crew.worker.draft(content, id).then(
+      () => void saved.push(id),
+      ({ status }) => ({ id, status }),
+    );
   }
   expect(refused?.status).toBe(500);
   expect(saved.length).toBeGreaterThan(1);

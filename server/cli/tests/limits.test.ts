@@ -8,6 +8,11 @@ import { newServer, samplePdf } from './support';
 const HEAP_MB = 256;
 const nearlyFull = (item: string) => item.repeat((LIMITS.jsonBytes - 1000) / item.length);
 const draft = (fields: object) => JSON.stringify({ client_key: randomUUID(), version: 1, ...fields });
+/** Its one write is refused, in a reply of 200. */
+const pushOf = (stations: string) =>
+  JSON.stringify({
+    writes: [{ id: 'a', op: 'upsert', log_id: randomUUID(), version: 1, body: { client_key: 'a', stations } }],
+  });
 /** A gigabyte of spaces, in a megabyte. */
 const inflatesHugely = () => Buffer.concat(Array(1024).fill(gzipSync(Buffer.alloc(2 ** 20, ' '))));
 
@@ -27,6 +32,8 @@ test(`each limit is refused by a server with a ${HEAP_MB} MB heap`, async () => 
     ['a name', 'POST /companies', JSON.stringify({ name: 'x'.repeat(LIMITS.shortText + 1) }), 422],
     ['assignments', `PUT /work-orders/${crew.order.id}/assignments`, `{"assignments":[${nearlyFull('0,')}0]}`, 422],
     ['writes in a push', 'POST /sync/push', `{"writes":[${nearlyFull('{},')}{}]}`, 422],
+    ['packed extras', 'POST /sync/push', pushOf(`0|0|0|0|${JSON.stringify(manyKeys)}`), 200],
+    ['sign-in', 'POST /auth/sign-in', `[${nearlyFull('{},')}{}]`, 413],
     ['nesting', 'POST /sync/push', '['.repeat(2_000_000) + ']'.repeat(2_000_000), 422],
     ['JSON', log, draft({ notes: 'x'.repeat(LIMITS.jsonBytes) }), 413],
     ['compressed JSON', 'POST /sync/push', inflatesHugely(), 413],
@@ -41,12 +48,10 @@ test(`each limit is refused by a server with a ${HEAP_MB} MB heap`, async () => 
       'content-type': route === pdf ? 'application/pdf' : 'application/json',
       'content-encoding': name.includes('compressed') ? 'gzip' : 'identity',
     };
-    const t0 = Date.now();
     const answer = await fetch(server.url + path, { method, headers, body }).then(
       async response => (await response.text(), response.status),
       error => `${error.cause} ${server.output.slice(-1500)}`,
     );
-    process.stdout.write(`${name} ${answer} ${Date.now() - t0} ${require('fs').readFileSync(`/proc/${server.pid}/status`,'utf8').match(/VmHWM.*/)}\n`);
     expect([name, answer]).toEqual([name, status]);
   }
   expect((await crew.onServer()).logs).toHaveLength(1);

@@ -29,7 +29,10 @@ test('the log is JSON lines with no secret, and the data is private to its owner
   expect(modes).toEqual([0o600, 0o600, 0o600]);
   await server.stop();
 
-  const lines = server.output.trim().split('\n').filter(line => !/^(Bore Log Field is|Create the first)/.test(line));
+  const lines = server.output
+    .trim()
+    .split('\n')
+    .filter(line => !/^(Bore Log Field is|Create the first)/.test(line));
   expect(lines.map(line => JSON.parse(line))).toContainEqual(expect.objectContaining({ path: '/users', status: 200 }));
   for (const secret of [worker.password, worker.session.access_token, worker.session.refresh_token, 'a-secret-code']) {
     expect(server.output).not.toContain(secret);
@@ -60,7 +63,8 @@ test('a taken port is named', async () => {
 });
 
 test('plain HTTP off loopback must be asked for by name', () => {
-  const choose = (host: string, allowPlainHttp?: string | true) => () => chooseTls({ host, allowPlainHttp } as ServeSettings);
+  const choose = (host: string, allowPlainHttp?: string | true) => () =>
+    chooseTls({ host, allowPlainHttp } as ServeSettings);
   for (const host of ['0.0.0.0', '::', '', '192.0.2.1', '127.example.com']) {
     expect(choose(host)).toThrow('--allow-plain-http');
     expect(choose(host, 'false')).toThrow('--allow-plain-http');
@@ -74,7 +78,10 @@ test('with a certificate it serves HTTPS', async () => {
   const cwd = scratchFolder();
   const [TLS_CERT, TLS_KEY] = [join(cwd, 'cert.pem'), join(cwd, 'key.pem')];
   const subject = '-subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execSync(`openssl req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out cert.pem ${subject}`, { cwd, stdio: 'pipe' });
+  execSync(`openssl req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out cert.pem ${subject}`, {
+    cwd,
+    stdio: 'pipe',
+  });
   const server = await sqliteServer({ TLS_CERT, TLS_KEY }).start();
   const [response] = await once(get(`${server.url}/health`, { ca: readFileSync(TLS_CERT) }), 'response');
   expect(response.resume().statusCode).toBe(200);
