@@ -37,7 +37,7 @@ export default defineConfig({
         name: 'Bore Log Field',
         short_name: 'Bore Log',
         theme_color: '#2563eb',
-        background_color: '#f8fafc',
+        background_color: '#f4f6f9',
         icons: [192, 512].map(size => ({ src: `icon-${size}.png`, sizes: `${size}x${size}`, type: 'image/png' })),
       },
     }),

@@ -16,7 +16,7 @@
 }
 
 :root {
-  --page-ground: #f8fafc;
+  --page-ground: #f4f6f9;
   --page-text: #0f172a;
   --page-focus: #2563eb;
 }

@@ -49,7 +49,7 @@ test(`each limit is refused by a server with a ${HEAP_MB} MB heap`, async () => 
       'content-encoding': name.includes('compressed') ? 'gzip' : 'identity',
     };
     const answer = await fetch(server.url + path, { method, headers, body }).then(
-      async response => (await response.text(), response.status),
+      response => response.text().then(() => response.status),
       error => `${error.cause} ${server.output.slice(-1500)}`,
     );
     expect([name, answer]).toEqual([name, status]);
