@@ -42,6 +42,8 @@ test('32 stations cost one number and one key each, and the focused row stays in
     await expect(editor.field(`Depth ${row + 2}`)).toBeFocused();
     await expect(editor.field(`Depth ${row + 2}`)).toBeInViewport({ ratio: 1 });
   }
+  const clipped = (inputs: Element[]) => inputs.filter(input => input.scrollWidth > input.clientWidth).length;
+  expect(await page.getByLabel(/^(Station|Depth|Offset) \d+$/).evaluateAll(clipped)).toBe(0);
   // A keyboard takes this much room.
   await page.setViewportSize({ width: 320, height: 330 });
   await expect(editor.field('Depth 33')).toBeInViewport({ ratio: 1 });

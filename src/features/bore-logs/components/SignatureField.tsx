@@ -23,7 +23,7 @@ export function SignatureField({ value, onChange }: SignatureFieldProps): ReactE
   return (
     <FieldFrame label="Signature (optional)">
       {value ? (
-        <View className="flex-row flex-wrap items-center justify-between rounded-xl border border-border px-2">
+        <View className="items-center justify-between rounded-xl border border-border px-2 pt-2 sm:flex-row sm:pt-0">
           <SignatureView path={value} />
           <View className="flex-row">
             <Button kind="quiet" label="Redraw" spokenLabel="Redraw signature" onPress={() => setDrawing(true)} />

@@ -19,9 +19,10 @@ interface OfferProps {
 function Offer({ field, source, feetOf }: OfferProps): ReactElement | null {
   const { editor } = useOpenForm();
   const feet = useFormState(({ form }) => (feetOf(form) === readHead(form.head).values[field] ? null : feetOf(form)));
+  const blank = useFormState(({ form }) => form.head[field] === '');
   return feet ? (
     <Button
-      kind="secondary"
+      kind={blank ? 'secondary' : 'quiet'}
       className="mt-3"
       label={`${source}: ${formatFeet(feet)}`}
       onPress={() => editor.choose(field, String(feet))}

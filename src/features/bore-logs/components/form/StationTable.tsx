@@ -41,7 +41,7 @@ function TableFoot({ roomy }: { roomy: boolean }): ReactElement {
       </SteadyButtons>
       {starting && (
         <AppText variant="caption">
-          {`Type the first row, in feet. After that, type a depth and press Next. ${roomy ? 'Drag a row by its number to move it.' : 'Tap a row’s number for more, or drag it.'}`}
+          {`Fill in the first row, in feet. After that, just type a depth and press Next. ${roomy ? 'Drag a row’s number to move it.' : 'Drag a row’s number to move it, or tap it for a note.'}`}
         </AppText>
       )}
     </Spot>
