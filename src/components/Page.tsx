@@ -77,7 +77,7 @@ export function PageFrame({
           </View>
           {actions}
         </View>
-        <View className="flex-1">
+        <View className="flex-1 border-t border-border">
           {children}
           {floating && (
             <View pointerEvents="box-none" className="absolute inset-x-0 bottom-4">
@@ -112,7 +112,7 @@ function useRefreshControl(onRefresh: ScrollingProps['onRefresh']): ReactElement
 }
 
 function contentClasses({ wide, floating }: PageFrameProps): string {
-  return `px-4 pt-1 ${floating ? 'pb-24' : 'pb-8'} ${pageColumn(wide)}`;
+  return `px-4 pt-3 ${floating ? 'pb-24' : 'pb-8'} ${pageColumn(wide)}`;
 }
 
 export function Page({

@@ -56,7 +56,13 @@ export function RoleTabs(): ReactElement {
         tabBarInactiveTintColor: palette.subtle,
         tabBarActiveBackgroundColor: wide ? palette['info-tint'] : undefined,
         tabBarStyle: wide ? { minWidth: 200, width: 200 } : { height: 60 + bottom },
-        tabBarLabelStyle: { fontFamily: 'Inter-SemiBold', fontSize: wide ? 15 : 11, lineHeight: wide ? 24 : 16 },
+        tabBarLabelStyle: {
+          fontFamily: 'Inter-SemiBold',
+          // Five tabs on a small phone leave "Production" no room for the tab's own padding.
+          ...(wide
+            ? { fontSize: 15, lineHeight: 24 }
+            : { fontSize: 11, lineHeight: 16, marginHorizontal: -5, maxWidth: 96 }),
+        },
       }}
     >
       {TABS.filter(tab => tab.roles.includes(me.role)).map(({ name, screen, glyph }) => (

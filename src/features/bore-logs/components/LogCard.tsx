@@ -20,7 +20,7 @@ export function LogCard({ log, withinOrder }: LogCardProps): ReactElement {
   const { me, roster } = useSignedIn();
   const navigator = useNavigator();
   const day = spellDay(log.log_date);
-  const details = [!withinOrder && day, spellSpan(log.span), log.author_id !== me.id && roster.nameOf(log.author_id)];
+  const details = [!withinOrder && day, spellSpan(log.span)];
   return (
     <Card testID="log-card" className="gap-1 px-4 py-3" onPress={() => navigator.navigate('Log', { id: log.id })}>
       <AppText variant="strong" numberOfLines={2}>
@@ -29,6 +29,7 @@ export function LogCard({ log, withinOrder }: LogCardProps): ReactElement {
       <AppText variant="caption" tabular>
         {details.filter(Boolean).join(' · ')}
       </AppText>
+      {log.author_id !== me.id && <AppText variant="caption">{roster.nameOf(log.author_id)}</AppText>}
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
         <LogMarks log={log} />
         {log.drilled_ft !== null && (

@@ -1,19 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, CheckIcon, Problem, XIcon } from '../../../components';
 import { counted } from '../../../domain/plural';
 import { useNavigator } from '../../../infrastructure/react/routes';
-import { SignatureField, useLogCount, useLogList } from '../../bore-logs';
+import { useLogCount, useLogList } from '../../bore-logs';
 import type { Review } from '../hooks/useReview';
 import { useReviewFilter } from '../hooks/useReviewFilter';
 
-export function DecisionBar({ review: { decide, missed, ask, asking } }: { review: Review }): ReactElement {
-  const [signature, setSignature] = useState<string | null>(null);
+export function DecisionBar({ review: { decide, missed, ask, asking, signature } }: { review: Review }): ReactElement {
   const disabled = missed !== null;
   return (
     <>
       <Problem message={asking ? null : decide.problem} />
-      {!disabled && <SignatureField value={signature} onChange={setSignature} />}
       <View className="flex-row gap-2">
         <Button
           kind="danger"

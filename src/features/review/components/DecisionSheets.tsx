@@ -30,7 +30,10 @@ export function DecisionSheets({ review, authorId }: { review: Review; authorId:
           label="Reason"
           hint="The log goes back to its author. Say what to fix."
           value={reason}
-          onChangeText={setReason}
+          onChangeText={text => {
+            setReason(text);
+            decide.clear();
+          }}
           error={decide.fields.reason}
         />
       </ConfirmSheet>

@@ -30,14 +30,13 @@ export function ChangedBanner({ review, authorId }: { review: Review; authorId: 
   if (!review.missed) {
     return null;
   }
-  const deeds = review.missed.slice(-2).map(entry => `${spellEntry(entry, authorId, id => roster.nameOf(id))}. `);
+  const deeds = review.missed.byOthers
+    .slice(-2)
+    .map(entry => `${spellEntry(entry, authorId, id => roster.nameOf(id))}. `);
+  const outcome = review.missed.undone ? 'Your own change was not applied.' : 'It is shown as it stands now.';
   return (
     <View role="alert">
-      <Banner
-        tone="info"
-        title="This log changed while you had it open"
-        message={`${deeds.join('')}It is shown as it stands now.`}
-      >
+      <Banner tone="info" title="This log changed while you had it open" message={`${deeds.join('')}${outcome}`}>
         <Button kind="secondary" label="Got it" onPress={review.acknowledge} />
       </Banner>
     </View>

@@ -1,9 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { ArchiveIcon, Banner, Button, Page, PencilIcon, RedoDotIcon, SectionLabel } from '../../../components';
+import { ArchiveIcon, Banner, Button, Card, Page, PencilIcon, RedoDotIcon, SectionLabel } from '../../../components';
 import { counted } from '../../../domain/plural';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
+import { SignatureField } from '../../bore-logs';
+import { LogPdfPreview, LogPdfs } from '../../documents';
 import type { LogDetail } from '../hooks/useLogDetail';
 import { useReview } from '../hooks/useReview';
 import { DecisionBar, NextLogBar } from './DecisionBar';
@@ -40,7 +42,7 @@ export function LogReader({ detail }: { detail: LogDetail }): ReactElement {
       kind={me.role === 'worker' ? 'primary' : 'secondary'}
       label="Next bore"
       glyph={RedoDotIcon}
-      onPress={() => navigator.push('Log', { id: 'new', after: log.id })}
+      onPress={() => navigator.replace('Log', { id: 'new', after: log.id })}
     />
   );
   const decisions = bar();
@@ -76,6 +78,11 @@ export function LogReader({ detail }: { detail: LogDetail }): ReactElement {
       <LogSummary log={log} waiting={writes.length > 0} />
       <WaitingBanner writes={writes} />
       {(log.status === 'submitted' || review.may('correct')) && <HintsCard log={log} />}
+      {review.may('approve') && (
+        <Card>
+          <SignatureField value={review.signature} onChange={review.sign} />
+        </Card>
+      )}
       {decisions && nextBore}
 
       <SectionLabel>{counted(log.stations.length, 'station')}</SectionLabel>
@@ -87,6 +94,12 @@ export function LogReader({ detail }: { detail: LogDetail }): ReactElement {
           <HistoryCard log={log} history={history} />
         </>
       )}
+
+      <SectionLabel>PDF</SectionLabel>
+      <Card>
+        <LogPdfPreview log={log} />
+        <LogPdfs log={log} />
+      </Card>
       <DecisionSheets review={review} authorId={log.author_id} />
     </Page>
   );

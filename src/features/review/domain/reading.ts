@@ -11,12 +11,18 @@ export interface Reading {
 const sameStep = (a: HistoryEntry, b: HistoryEntry | undefined): boolean =>
   a.action === b?.action && a.by === b.by && a.version === b.version;
 
-/**
- * Null when the reader has missed nothing: the log looks the same, or they changed it themselves.
- * Otherwise what others did meanwhile, which is empty for a change that leaves no history, such as an edit.
- */
-export function missedSince(seen: Reading, now: Reading, readerId: string): HistoryEntry[] | null {
+export interface Missed {
+  /** Empty for a change that leaves no history, such as an edit. */
+  byOthers: HistoryEntry[];
+  /** The server turned down something that the reader had done. */
+  undone: boolean;
+}
+
+/** Null when the reader has missed nothing: the log looks the same, or they changed it themselves. */
+export function missedSince(seen: Reading, now: Reading, readerId: string): Missed | null {
   const added = now.history.filter((entry, index) => !sameStep(entry, seen.history[index]));
   const byOthers = added.filter(entry => entry.by !== readerId);
-  return byOthers.length > 0 || (added.length === 0 && !looksTheSame(seen.log, now.log)) ? byOthers : null;
+  const undone = seen.history.some((entry, index) => entry.waiting && !sameStep(entry, now.history[index]));
+  const edited = added.length === 0 && !looksTheSame(seen.log, now.log);
+  return byOthers.length > 0 || undone || edited ? { byOthers, undone } : null;
 }

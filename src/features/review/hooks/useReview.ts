@@ -5,19 +5,21 @@ import { useService } from '../../../infrastructure/react/ServicesContext';
 import { useAction, type Action } from '../../../infrastructure/react/useAction';
 import { SYNC } from '../../../infrastructure/tokens';
 import { DecideLog, type Decision } from '../application/DecideLog';
-import type { HistoryEntry } from '../domain/history';
-import { missedSince, type Reading } from '../domain/reading';
+import { missedSince, type Missed, type Reading } from '../domain/reading';
 
 export interface Review {
   may: (action: LogAction) => boolean;
   decide: Action<[Decision]>;
+  /** What an approval will carry. */
+  signature: string | null;
+  sign: (path: string | null) => void;
   /** The reader has made a decision on this visit. */
   decided: boolean;
   /** The decision that a sheet is asking about. */
   asking: 'reject' | 'archive' | null;
   ask: (about: Review['asking']) => void;
   /** Set from when the log changes under the reader until they acknowledge it. Decisions wait for that. */
-  missed: HistoryEntry[] | null;
+  missed: Missed | null;
   acknowledge: () => void;
 }
 
@@ -26,6 +28,7 @@ export function useReview(reading: Reading, onDecided: () => void): Review {
   const decideLog = useService(DecideLog);
   const sync = useService(SYNC);
   const [decided, setDecided] = useState(false);
+  const [signature, sign] = useState<string | null>(null);
   const [asking, setAsking] = useState<Review['asking']>(null);
   const [seen, setSeen] = useState(reading);
   const missed = missedSince(seen, reading, me.id);
@@ -42,6 +45,8 @@ export function useReview(reading: Reading, onDecided: () => void): Review {
   return {
     may: action => mayDo(roster.actorOn(me, reading.log.work_order_id), action, reading.log),
     decide,
+    signature,
+    sign,
     decided,
     asking,
     ask: about => {

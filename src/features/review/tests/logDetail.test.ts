@@ -49,7 +49,8 @@ describe('history', () => {
 });
 
 describe('a log that changes while it is open', () => {
-  const missed = async (seen: Awaited<ReturnType<typeof read>>) => missedSince(seen, await read(truck), world.supervisor.id);
+  const missed = async (seen: Awaited<ReturnType<typeof read>>) =>
+    missedSince(seen, await read(truck), world.supervisor.id);
 
   it('is no news when the reader changed it, before or after that syncs', async () => {
     const opened = await read(truck);
@@ -69,7 +70,10 @@ describe('a log that changes while it is open', () => {
     await desk.correct(id, { drilled_ft: 420 });
     await desk.sync();
     await truck.sync();
-    expect(await missed(decided)).toMatchObject([{ action: 'correct', by: world.admin.id }]);
+    expect(await missed(decided)).toMatchObject({
+      byOthers: [{ action: 'correct', by: world.admin.id }],
+      undone: true,
+    });
   });
 
   it('is news when its author edits it, which leaves no history', async () => {
@@ -80,7 +84,7 @@ describe('a log that changes while it is open', () => {
     await phone.edit(id, { drilled_ft: 390 });
     await phone.sync();
     await truck.sync();
-    expect(await missed(rejected)).toEqual([]);
+    expect(await missed(rejected)).toEqual({ byOthers: [], undone: false });
   });
 });
 

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BriefcaseIcon, ClipboardListIcon, EmptyState, Page } from '../../../components';
-import { ROLE_LABELS } from '../../../domain/directory';
+import { isEditable } from '../../../domain/boreLog';
 import { mayStartLogs } from '../../../domain/permissions';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
+import { OwnWeekCard } from '../../production';
 import { HomeActions, HomeNotices, useSyncOnFocus } from '../../sync';
 import { GroupHeading } from '../components/GroupHeading';
 import { ArchiveShortcut, NextBoreShortcut, ReviewShortcut } from '../components/HomeShortcuts';
 import { NewLogButton } from '../components/NewLogButton';
 import { OrderCard } from '../components/OrderCard';
 import { OwnLogGroup } from '../components/OwnLogGroup';
-import { STATUS_GROUPS } from '../domain/statusGroups';
+import { STATUS_GROUPS, type StatusGroup } from '../domain/statusGroups';
 import { useHome } from '../hooks/useHome';
+
+const renderGroup = (group: StatusGroup): ReactElement => <OwnLogGroup key={group.status} group={group} />;
 
 export function HomeScreen(): ReactElement {
   const { me } = useSignedIn();
@@ -24,7 +27,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Page
       title="Home"
-      subtitle={`${me.full_name} · ${ROLE_LABELS[me.role]}`}
+      subtitle={me.full_name}
       actions={<HomeActions />}
       floating={writesLogs && <NewLogButton />}
       onRefresh={refresh}
@@ -54,9 +57,9 @@ export function HomeScreen(): ReactElement {
       {(writesLogs || anyLog.logs.length > 0) && (
         <View className="mt-2 gap-2">
           <GroupHeading title="My bore logs" />
-          {STATUS_GROUPS.map(group => (
-            <OwnLogGroup key={group.status} group={group} />
-          ))}
+          {STATUS_GROUPS.filter(group => isEditable(group.status)).map(renderGroup)}
+          {me.role === 'worker' && anyLog.logs.length > 0 && <OwnWeekCard />}
+          {STATUS_GROUPS.filter(group => !isEditable(group.status)).map(renderGroup)}
           {firstSyncDone && anyLog.loaded && anyLog.logs.length === 0 && (
             <EmptyState glyph={ClipboardListIcon} title="No bore logs yet — tap New." />
           )}
