@@ -1,8 +1,8 @@
 import type { ServerOptions as TlsOptions } from 'node:https';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance, type FastifyReply, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { z } from 'zod';
 import { healthSchema } from '../src/domain/accountWire';
 import { LIMITS } from '../src/domain/limits';
@@ -76,10 +76,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: (_error, request, reply) => sendError(notFound('Address'), request, stamp(reply as FastifyReply)),
   } satisfies FastifyServerOptions);
-  app.addHook('onRequest', (_request, reply, done) => {
-    stamp(reply);
-    done();
-  });
+  const secureHeaders = helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (request, reply, done) => secureHeaders(request.raw, stamp(reply).raw, () => done()));
   if (logger) {
     app.addHook('onResponse', async ({ log, method, url, ip }, { statusCode: status, elapsedTime }) => {
       log.info({ method, path: url.split('?')[0], status, ms: Math.round(elapsedTime), ip }, 'Request');
@@ -88,7 +86,6 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('Address'), request, reply));
   acceptJson(app);
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Role } from '../../src/domain/directory';
 import { Refusal } from '../../src/domain/refusal';
+import { prepared } from '../database/prepared';
 import { write, type Context } from '../http/context';
 import { noteWaiting, waitingCountOf, type DeviceState } from './devices';
 import { digest } from './secrets';
@@ -22,17 +23,20 @@ declare module 'fastify' {
   }
 }
 
-async function identify(context: Context, request: FastifyRequest): Promise<Caller> {
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  const caller = await context.store.db
+const callerByToken = prepared((db, { hash }: { hash: string }) =>
+  db
     .selectFrom('access_tokens')
     .innerJoin('sessions', 'sessions.id', 'session_id')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .innerJoin('devices', 'devices.id', 'device_id')
     .select(['users.id', 'role', 'active', 'session_id', 'ended', 'expires_at'])
     .select(['device_id', 'device_key', 'last_sync_at', 'waiting_count'])
-    .where('token_hash', '=', digest(token))
-    .executeTakeFirst();
+    .where('token_hash', '=', hash),
+);
+
+async function identify(context: Context, request: FastifyRequest): Promise<Caller> {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+  const caller = await callerByToken(context.store.db, { hash: digest(token) });
   if (!caller) {
     throw notAuthorized(401);
   }

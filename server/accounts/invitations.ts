@@ -17,6 +17,7 @@ async function sendMail(smtpUrl: string, publicUrl: string, invited: InvitedUser
   const account = decodeURIComponent(server.username);
   const from =
     server.searchParams.get('from') ?? (account.includes('@') ? account : `no-reply@${new URL(publicUrl).hostname}`);
+  server.searchParams.delete('from');
   const timeouts = { connectionTimeout: MAIL_DEADLINE, greetingTimeout: MAIL_DEADLINE, socketTimeout: MAIL_DEADLINE };
   for (const [name, value] of Object.entries(timeouts)) {
     server.searchParams.set(name, String(value));

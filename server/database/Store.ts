@@ -46,7 +46,11 @@ interface WaitingWrite {
   reject(error: unknown): void;
 }
 
-const WRITES_PER_COMMIT = 128;
+/** A commit takes no more writes past this many writes and changes, so that replies and reads keep flowing. */
+const WORK_PER_COMMIT = 256;
+
+const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
+const RELEASE = CompiledQuery.raw('release one_write');
 
 export class Store {
   private readonly waiting: WaitingWrite[] = [];
@@ -78,9 +82,9 @@ export class Store {
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
       await nextTurn();
-      const batch = this.waiting.splice(0, WRITES_PER_COMMIT);
+      const batch = this.waiting.splice(0, 1);
       try {
-        const answers = await transact(this.db, this.engine.beginWrite, db => runBatch(db, batch));
+        const answers = await transact(this.db, this.engine.beginWrite, db => this.runBatch(db, batch));
         answers.forEach(answer => answer());
       } catch (error) {
         batch.forEach(write => write.reject(error));
@@ -88,28 +92,32 @@ export class Store {
     }
     this.draining = undefined;
   }
-}
 
-async function runBatch(db: Db, batch: WaitingWrite[]): Promise<(() => void)[]> {
-  const meta = await db.selectFrom('meta').select(['counter', 'directory_seq']).executeTakeFirstOrThrow();
-  let changes = new ChangeCounter(meta.counter, meta.directory_seq);
-  const answers: (() => void)[] = [];
-  for (const write of batch) {
-    await run(db, 'savepoint one_write');
-    try {
-      const tried = new ChangeCounter(changes.counter, changes.directorySeq);
-      const result = await write.work(db, tried);
-      changes = tried;
-      answers.push(() => write.resolve(result));
-    } catch (error) {
-      // Where the error took the whole transaction with it, the batch fails with that error.
-      await run(db, 'rollback to one_write').catch(() => Promise.reject(error));
-      answers.push(() => write.reject(error));
+  /** Adds waiting writes to `batch` as it goes. Gives what to tell each of them after the commit. */
+  private async runBatch(db: Db, batch: WaitingWrite[]): Promise<(() => void)[]> {
+    const meta = await db.selectFrom('meta').select(['counter', 'directory_seq']).executeTakeFirstOrThrow();
+    let changes = new ChangeCounter(meta.counter, meta.directory_seq);
+    const answers: (() => void)[] = [];
+    for (const write of batch) {
+      await db.executeQuery(SAVEPOINT);
+      try {
+        const tried = new ChangeCounter(changes.counter, changes.directorySeq);
+        const result = await write.work(db, tried);
+        changes = tried;
+        answers.push(() => write.resolve(result));
+      } catch (error) {
+        // Where the error took the whole transaction with it, the batch fails with that error.
+        await run(db, 'rollback to one_write').catch(() => Promise.reject(error));
+        answers.push(() => write.reject(error));
+      }
+      await db.executeQuery(RELEASE);
+      if (batch.length + changes.counter - meta.counter < WORK_PER_COMMIT) {
+        batch.push(...this.waiting.splice(0, 1));
+      }
     }
-    await run(db, 'release one_write');
+    if (changes.counter !== meta.counter) {
+      await db.updateTable('meta').set({ counter: changes.counter, directory_seq: changes.directorySeq }).execute();
+    }
+    return answers;
   }
-  if (changes.counter !== meta.counter) {
-    await db.updateTable('meta').set({ counter: changes.counter, directory_seq: changes.directorySeq }).execute();
-  }
-  return answers;
 }

@@ -43,7 +43,12 @@ export function sqliteEngine(file: string): Engine {
     beginWrite: 'begin immediate',
     beginRead: 'begin',
     bytesType: 'blob',
-    afterMigrating: ['pragma journal_mode = wal', 'pragma synchronous = full'],
+    afterMigrating: [
+      'pragma journal_mode = wal',
+      'pragma synchronous = full',
+      'pragma temp_store = memory',
+      'pragma wal_autocheckpoint = 4000',
+    ],
   };
 }
 

@@ -1,4 +1,5 @@
 import { Refusal } from '../../src/domain/refusal';
+import { prepared } from './prepared';
 import type { ChangeCounter } from './Store';
 import type { Db, Tables } from './tables';
 
@@ -18,13 +19,13 @@ export interface WriteKey {
 
 export type Receipt = Tables['receipts'];
 
+const selectReceipt = prepared((db, { userId, writeId }: { userId: string; writeId: string }) =>
+  db.selectFrom('receipts').selectAll().where('user_id', '=', userId).where('write_id', '=', writeId),
+);
+const insertReceipt = prepared((db, receipt: Receipt) => db.insertInto('receipts').values(receipt));
+
 export function receiptOf(db: Db, userId: string, writeId: string): Promise<Receipt | undefined> {
-  return db
-    .selectFrom('receipts')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('write_id', '=', writeId)
-    .executeTakeFirst();
+  return selectReceipt(db, { userId, writeId });
 }
 
 /** The receipt that makes this write a replay, if there is one. */
@@ -38,10 +39,13 @@ export async function findReplay(db: Db, { userId, writeId, target }: WriteKey):
 
 export async function keepReceipt(db: Db, key: WriteKey, resultId: string, revision: number | null): Promise<void> {
   if (key.writeId !== undefined) {
-    await db
-      .insertInto('receipts')
-      .values({ user_id: key.userId, write_id: key.writeId, target: key.target, result_id: resultId, revision })
-      .execute();
+    await insertReceipt(db, {
+      user_id: key.userId,
+      write_id: key.writeId,
+      target: key.target,
+      result_id: resultId,
+      revision,
+    });
   }
 }
 

@@ -29,16 +29,24 @@ function inflate(request: FastifyRequest, body: Buffer): Buffer {
 }
 
 /** An empty body is no body, whatever its type says. */
-export function acceptJson(app: FastifyInstance): void {
+export function readJson(request: FastifyRequest, body: Buffer = Buffer.alloc(0)): unknown {
+  const text = inflate(request, body).toString();
+  try {
+    return text === '' ? undefined : JSON.parse(text);
+  } catch {
+    throw unreadable('The body is not valid JSON');
+  }
+}
+
+/** `read` makes `request.body` of the bytes as they came. */
+export function acceptJson(
+  app: FastifyInstance,
+  read: (request: FastifyRequest, body: Buffer) => unknown = readJson,
+): void {
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (request: FastifyRequest, body: Buffer) => {
-    const text = inflate(request, body).toString();
-    try {
-      return text === '' ? undefined : JSON.parse(text);
-    } catch {
-      throw unreadable('The body is not valid JSON');
-    }
-  });
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (request: FastifyRequest, body: Buffer) =>
+    read(request, body),
+  );
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request: FastifyRequest, body: Buffer) => {
     if (body.length > 0) {
       throw unreadable('Send JSON as application/json, and a PDF as application/pdf');

@@ -2,6 +2,7 @@ import type { BoreLog } from '../../src/domain/boreLog';
 import { mayStartLogs } from '../../src/domain/permissions';
 import { invalidInput, notAllowed } from '../../src/domain/refusal';
 import type { Person } from '../accounts/authenticate';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 
 /** How an author stands on a work order. */
@@ -12,13 +13,16 @@ export interface Footing {
   late: boolean;
 }
 
-export async function footingOn(db: Db, userId: string, orderId: string): Promise<Footing | undefined> {
-  const row = await db
+const selectFooting = prepared((db, { userId, orderId }: { userId: string; orderId: string }) =>
+  db
     .selectFrom('work_orders')
     .leftJoin('assignments', join => join.onRef('work_order_id', '=', 'work_orders.id').on('user_id', '=', userId))
     .select(['status', 'active', 'was_crew', 'role_on_order'])
-    .where('work_orders.id', '=', orderId)
-    .executeTakeFirst();
+    .where('work_orders.id', '=', orderId),
+);
+
+export async function footingOn(db: Db, userId: string, orderId: string): Promise<Footing | undefined> {
+  const row = await selectFooting(db, { userId, orderId });
   if (!row) {
     return undefined;
   }

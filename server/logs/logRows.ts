@@ -3,8 +3,9 @@ import { packLog, unpackLog, type PackedLog } from '../../src/domain/packedLog';
 import { maySee, type Actor } from '../../src/domain/permissions';
 import { notFound } from '../../src/domain/refusal';
 import type { Person } from '../accounts/authenticate';
+import { prepared } from '../database/prepared';
 import type { Change } from '../database/receipts';
-import type { Db, Tables } from '../database/tables';
+import type { Db, Flag, Tables } from '../database/tables';
 import { recheckLogForCrew, reviewKeptOrder } from '../sync/rechecks';
 
 export type LogRow = Tables['bore_logs'];
@@ -15,21 +16,33 @@ export interface FoundLog {
   actor: Actor;
 }
 
-export async function findLog(
+type LogKey = 'id' | 'client_key';
+type LogLookup = (
   db: Db,
-  person: Person,
-  by: 'id' | 'client_key',
-  value: string,
-): Promise<FoundLog | undefined> {
-  const row = await db
-    .selectFrom('bore_logs')
-    .leftJoin('assignments', join =>
-      join.onRef('assignments.work_order_id', '=', 'bore_logs.work_order_id').on('user_id', '=', person.id),
-    )
-    .selectAll('bore_logs')
-    .select('active')
-    .where(`bore_logs.${by}`, '=', value)
-    .executeTakeFirst();
+  args: { userId: string; value: string },
+) => Promise<(LogRow & { active: Flag | null }) | undefined>;
+
+function lookupBy(column: LogKey): LogLookup {
+  return prepared((db, { userId, value }) =>
+    db
+      .selectFrom('bore_logs')
+      .leftJoin('assignments', join =>
+        join.onRef('assignments.work_order_id', '=', 'bore_logs.work_order_id').on('user_id', '=', userId),
+      )
+      .selectAll('bore_logs')
+      .select('active')
+      .where(`bore_logs.${column}`, '=', value),
+  );
+}
+
+const lookups = { id: lookupBy('id'), client_key: lookupBy('client_key') };
+const insertLog = prepared((db, row: LogRow) => db.insertInto('bore_logs').values(row));
+const updateLog = prepared((db, { id, ...columns }: Omit<LogRow, 'client_key' | 'author_id'>) =>
+  db.updateTable('bore_logs').set(columns).where('id', '=', id),
+);
+
+export async function findLog(db: Db, person: Person, by: LogKey, value: string): Promise<FoundLog | undefined> {
+  const row = await lookups[by](db, { userId: person.id, value });
   return row && { row, actor: { id: person.id, role: person.role, assigned: row.active === 1 } };
 }
 
@@ -67,16 +80,13 @@ export async function saveLog(
     people: withPeople(old?.people, [writer.id, ...log.events.map(event => event.by)]),
   };
   if (!old) {
-    await change.db
-      .insertInto('bore_logs')
-      .values({ id, client_key, author_id, ...columns })
-      .execute();
+    await insertLog(change.db, { id, client_key, author_id, ...columns });
     if (!writer.assigned) {
       await reviewKeptOrder(change, author_id, work_order_id);
     }
     return log;
   }
-  await change.db.updateTable('bore_logs').set(columns).where('id', '=', id).execute();
+  await updateLog(change.db, { id, ...columns });
   const moved = old.work_order_id !== work_order_id;
   if (moved || status === 'archived') {
     await recheckLogForCrew(change, old);

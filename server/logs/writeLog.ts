@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
-import type { BoreLog } from '../../src/domain/boreLog';
+import type { BoreLog, LogEvent } from '../../src/domain/boreLog';
 import { applyCorrection, applyEdit, applyStatusChange, checkDelete, startDraft } from '../../src/domain/logChanges';
 import { baseFields, correctionRequestSchema, editSchema, statusChangeSchema } from '../../src/domain/logWrites';
 import { invalidInput, notFound, parseOrRefuse } from '../../src/domain/refusal';
 import type { PushOp } from '../../src/domain/syncWire';
 import type { Person } from '../accounts/authenticate';
+import { prepared } from '../database/prepared';
 import { findReplay, keepReceipt, type Change } from '../database/receipts';
 import { findRow } from '../directory/records';
 import { isoTime } from '../http/context';
@@ -36,12 +38,17 @@ export interface WriteResult {
 }
 
 const deleteSchema = z.object(baseFields).partial();
+const findDeleted = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('deleted_logs').select('author_id').where('id', '=', id),
+);
 
+/** The writes of one push share a time, and leave one event between them. */
 function withDelivery(log: BoreLog, { deliveredBy: by }: LogWrite): BoreLog {
-  const latest = log.events[log.events.length - 1];
-  return by === undefined || (latest?.action === 'deliver' && latest.by === by)
-    ? log
-    : { ...log, events: [...log.events, { action: 'deliver', by, at: log.updated_at, version: log.version }] };
+  if (by === undefined) {
+    return log;
+  }
+  const delivery: LogEvent = { action: 'deliver', by, at: log.updated_at, version: log.version };
+  return { ...log, events: [...log.events.filter(event => !isEqual(event, delivery)), delivery] };
 }
 
 async function create(change: Change, author: Person, write: LogWrite): Promise<BoreLog> {
@@ -130,11 +137,7 @@ async function apply(change: Change, person: Person, write: LogWrite): Promise<B
     return HANDLERS[write.op](change, found, write.readBody(), write);
   }
   if (!found) {
-    const deleted = await change.db
-      .selectFrom('deleted_logs')
-      .select('author_id')
-      .where('id', '=', write.logId)
-      .executeTakeFirst();
+    const deleted = await findDeleted(change.db, { id: write.logId });
     if (write.op === 'upsert' && !deleted) {
       return create(change, person, write);
     }

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { parseOrRefuse } from '../../src/domain/refusal';
 import { pullPageSchema, pullQuerySchema, pushReplySchema, pushRequestSchema } from '../../src/domain/syncWire';
 import { isSyncNews, noteSync, noteWaiting, waitingCountOf } from '../accounts/devices';
-import { sendJsonText } from '../http/bodies';
+import { acceptJson, readJson, sendJsonText } from '../http/bodies';
 import { write, type Context } from '../http/context';
 import { route } from '../http/route';
 import { checkCursorForm } from './cursor';
@@ -24,18 +24,18 @@ async function answerPull(context: Context, request: FastifyRequest): Promise<st
 
 async function answerPush(context: Context, request: FastifyRequest): Promise<string> {
   const { caller } = request;
-  const push = parseOrRefuse(pushRequestSchema, request.body);
-  const query = push.on_behalf_of === undefined ? push.pull : undefined;
-  checkCursorForm(query?.since);
-  const pushed = await write(context, async change => {
-    const result = await applyPush(change, caller, push);
+  const { push, query, pushed } = await write(context, async change => {
+    const input = parseOrRefuse(pushRequestSchema, readJson(request, request.body as Buffer | undefined));
+    const wantedPage = input.on_behalf_of === undefined ? input.pull : undefined;
+    checkCursorForm(wantedPage?.since);
+    const result = await applyPush(change, caller, input);
     const waiting = waitingCountOf(request, result.delivered);
-    if (push.on_behalf_of === undefined) {
+    if (input.on_behalf_of === undefined) {
       await noteSync(change, caller, waiting);
     } else if (waiting !== undefined) {
-      await noteWaiting(change, push.on_behalf_of, caller.device_key, waiting);
+      await noteWaiting(change, input.on_behalf_of, caller.device_key, waiting);
     }
-    return result;
+    return { push: input, query: wantedPage, pushed: result };
   });
   return context.store.read(async db => {
     const rows = await visibleRows(db, pushed);
@@ -52,6 +52,8 @@ async function answerPush(context: Context, request: FastifyRequest): Promise<st
 }
 
 export function syncRoutes(app: FastifyInstance, context: Context): void {
+  // A push stays compressed until its turn to be written, so that hundreds can wait in little memory.
+  acceptJson(app, (_request, body) => body);
   route(
     app,
     'GET /sync/pull',

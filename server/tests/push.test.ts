@@ -187,7 +187,7 @@ describe("delivering a disabled user's queue", () => {
     expect(reply.records.map(log => log.id).sort()).toEqual([first.log_id, others.id].sort());
     const log = reply.records.find(({ id }) => id === first.log_id);
     expect(log).toMatchObject({ author_id: s.supervisor.id, status: 'submitted' });
-    expect(log.events.map(event => [event.action, event.by]).slice(-2)).toEqual([
+    expect(log.events.map(event => [event.action, event.by])).toEqual([
       ['submit', s.supervisor.id],
       ['deliver', s.admin.id],
     ]);
