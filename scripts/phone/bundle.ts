@@ -33,7 +33,7 @@ function bundleFaults(platform: string): string[] {
   return faults;
 }
 
-/** Codegen reports a library's bad spec and still exits with 0, so look at what it wrote. */
+/** Every library with a spec must be found, though all of them are devDependencies. */
 function codegenFaults(platform: string): string[] {
   const folder = `${OUT}/${platform}-codegen`;
   reactNative(`codegen --platform ${platform} --outputPath ${folder}`);

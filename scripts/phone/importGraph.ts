@@ -17,6 +17,8 @@ const HARMLESS: Record<string, string> = {
   'drizzle-orm/sqlite-core/columns/blob.js': 'the schema has a blob column type of its own',
   'drizzle-orm/utils.js': 'checks first',
   'fflate/esm/browser.js': 'checks first',
+  'react-hook-form/dist/index.cjs.js': 'checks first',
+  'react-hook-form/dist/index.esm.mjs': 'checks first',
   'react-native/src/private/webapis/performance/Performance.js': 'imports its own structuredClone',
   'uuid/dist/esm-browser/native.js': 'checks first',
 };
