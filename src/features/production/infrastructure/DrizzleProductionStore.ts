@@ -1,17 +1,22 @@
-import { and, count, countDistinct, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, count, countDistinct, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { CorrectionPayload } from '../../../domain/queue/syncItem';
 import type { Roster } from '../../../domain/Roster';
 import { isAmong } from '../../../infrastructure/database/bulk';
 import type { DeviceDatabase, Queries } from '../../../infrastructure/database/DeviceDatabase';
 import { loadRoster } from '../../../infrastructure/database/loadRoster';
-import { corrections, syncItems, workingLogs } from '../../../infrastructure/database/schema';
+import { confirmedLogs, corrections, syncItems, workingLogs } from '../../../infrastructure/database/schema';
 import type { ProductionLedger, ProductionStore } from '../application/ProductionStore';
+import { daysAfter, lengthInDays, type DayRange } from '../domain/dayRange';
 import { isWaiting, type LogGroup } from '../domain/logGroups';
 import type { ProductionView } from '../domain/productionView';
 import type { ReportedLog } from '../domain/report';
 import type { Selection } from '../domain/selection';
-import { NO_LOGS, type KeyedTally, type PersonTally, type Tally } from '../domain/tally';
+import { addUp, NO_LOGS, type KeyedTally, type PersonTally, type Tally } from '../domain/tally';
 import { logsOf, type LogTable } from './logConditions';
+
+type GroupColumn = 'author_id' | 'approver_id' | 'work_order_id' | 'log_date';
+
+const DAYS_NEVER_SLICED = 31;
 
 const orZero = (value: SQLWrapper): SQL<number> => sql<number>`coalesce(${value}, 0)`;
 const keyOf = (column: SQLWrapper): SQL<string> => sql<string>`coalesce(${column}, '')`;
@@ -25,20 +30,17 @@ function sums(logs: LogTable): Record<keyof Tally, SQL<number>> {
 }
 
 class DrizzleProductionLedger implements ProductionLedger {
-  constructor(private readonly queries: Queries) {}
+  constructor(
+    private readonly queries: Queries,
+    private readonly logsInSlice: number,
+  ) {}
 
   roster(): Promise<Roster> {
     return loadRoster(this.queries);
   }
 
   byPerson(selection: Selection, by: ProductionView['by']): Promise<PersonTally[]> {
-    const { logs, where } = logsOf(selection, 'counted');
-    const person = by === 'worker' ? logs.author_id : logs.approver_id;
-    return this.queries
-      .select({ key: keyOf(person), ...sums(logs), days: countDistinct(logs.log_date) })
-      .from(logs)
-      .where(where)
-      .groupBy(person);
+    return this.grouped(selection, 'counted', by === 'worker' ? 'author_id' : 'approver_id');
   }
 
   byDay(selection: Selection, group: LogGroup): Promise<KeyedTally[]> {
@@ -77,13 +79,40 @@ class DrizzleProductionLedger implements ProductionLedger {
     }));
   }
 
-  private grouped(selection: Selection, group: LogGroup, column: 'log_date' | 'work_order_id'): Promise<KeyedTally[]> {
-    const { logs, where } = logsOf(selection, group);
-    return this.queries
-      .select({ key: keyOf(logs[column]), ...sums(logs) })
-      .from(logs)
-      .where(where)
-      .groupBy(logs[column]);
+  /** Slices share no date, so their counts of days add up like everything else. */
+  private async grouped(selection: Selection, group: LogGroup, column: GroupColumn): Promise<PersonTally[]> {
+    const merged = new Map<string, PersonTally>();
+    for (const slice of await this.slicesOf(selection)) {
+      const { logs, where } = logsOf({ ...selection, ...slice }, group);
+      const rows = await this.queries
+        .select({ key: keyOf(logs[column]), ...sums(logs), days: countDistinct(logs.log_date) })
+        .from(logs)
+        .where(where)
+        .groupBy(logs[column]);
+      for (const row of rows) {
+        const sofar = merged.get(row.key);
+        merged.set(row.key, sofar ? { key: row.key, ...addUp([sofar, row]), days: sofar.days + row.days } : row);
+      }
+    }
+    return [...merged.values()];
+  }
+
+  /** SQLite groups by sorting in memory. A long range is cut up, so that the sort stays small however many logs it has. */
+  private async slicesOf({ from, to }: DayRange): Promise<DayRange[]> {
+    if (lengthInDays({ from, to }) <= DAYS_NEVER_SLICED) {
+      return [{ from, to }];
+    }
+    const edge = await this.queries
+      .select({ day: confirmedLogs.log_date })
+      .from(confirmedLogs)
+      .where(and(eq(confirmedLogs.status, 'approved'), between(confirmedLogs.log_date, from, to)))
+      .orderBy(confirmedLogs.log_date)
+      .limit(1)
+      .offset(this.logsInSlice)
+      .get();
+    return edge?.day && edge.day < to
+      ? [{ from, to: edge.day }, ...(await this.slicesOf({ from: daysAfter(edge.day, 1), to }))]
+      : [{ from, to }];
   }
 
   private async correctionsOf(ids: string[], queuedToo: boolean): Promise<Map<string, ReportedLog['corrections']>> {
@@ -110,9 +139,12 @@ class DrizzleProductionLedger implements ProductionLedger {
 }
 
 export class DrizzleProductionStore implements ProductionStore {
-  constructor(private readonly database: DeviceDatabase) {}
+  constructor(
+    private readonly database: DeviceDatabase,
+    private readonly logsInSlice: number = 10_000,
+  ) {}
 
   read<Result>(work: (ledger: ProductionLedger) => Promise<Result>): Promise<Result> {
-    return this.database.read(queries => work(new DrizzleProductionLedger(queries)));
+    return this.database.read(queries => work(new DrizzleProductionLedger(queries, this.logsInSlice)));
   }
 }

@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isAmong } from '../../../infrastructure/database/bulk';
 import { confirmedLogs as confirmed, workingLogs as working } from '../../../infrastructure/database/schema';
 import { isWaiting, type LogGroup } from '../domain/logGroups';
@@ -6,11 +6,16 @@ import type { Selection } from '../domain/selection';
 
 export type LogTable = typeof confirmed | typeof working;
 
+/** SQLite's "+" keeps a column's own index out of the plan. Only the production index holds every column needed. */
+function unindexed(column: SQLWrapper): SQL {
+  return sql`+${column}`;
+}
+
 function selected(logs: LogTable, { from, to, authorId, orderIds, approver, scope }: Selection): SQL | undefined {
   return and(
     between(logs.log_date, from, to),
-    authorId === undefined ? undefined : eq(logs.author_id, authorId),
-    orderIds && isAmong(logs.work_order_id, orderIds),
+    authorId === undefined ? undefined : eq(unindexed(logs.author_id), authorId),
+    orderIds && isAmong(unindexed(logs.work_order_id), orderIds),
     approver &&
       or(
         eq(logs.approver_id, approver.userId),
