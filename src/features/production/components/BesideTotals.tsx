@@ -13,9 +13,10 @@ import {
   type Glyph,
   type Ink,
 } from '../../../components';
+import { counted } from '../../../domain/plural';
 import { isWaiting, SIDE_LABELS, type SideGroup, type WaitingGroup } from '../domain/logGroups';
 import type { SideTally, Summary } from '../domain/report';
-import { spellTally } from '../domain/tally';
+import { spellBothFootages, spellTally } from '../domain/tally';
 import type { ViewControl } from '../hooks/useView';
 
 const LOOKS: Record<Exclude<SideGroup, WaitingGroup> | 'waiting', { glyph: Glyph; ink: Ink }> = {
@@ -35,9 +36,12 @@ function SideRow({ side, onPress }: { side: SideTally; onPress: () => void }): R
     >
       <Icon {...LOOKS[isWaiting(side.group) ? 'waiting' : side.group]} />
       <View className="flex-1">
-        <AppText variant="label">{SIDE_LABELS[side.group]}</AppText>
+        <AppText variant="label">
+          {SIDE_LABELS[side.group]}
+          <AppText variant="caption">{` · ${counted(side.logs, 'log')}`}</AppText>
+        </AppText>
         <AppText variant="caption" tabular>
-          {spellTally(side)}
+          {spellBothFootages(side)}
         </AppText>
       </View>
       <Icon glyph={ChevronRightIcon} />
@@ -57,7 +61,7 @@ export function BesideTotals({ summary, control }: { summary: Summary; control: 
       ))}
       {beside.length === 0 && (
         <AppText variant="caption" className="px-4 py-1.5">
-          Nothing else in these dates awaits review, was rejected or is waiting to sync.
+          No logs of these dates are left out.
         </AppText>
       )}
       <View className="px-4">

@@ -17,6 +17,7 @@ import type { Summary } from '../domain/report';
 import { FIGURE_COLUMNS } from '../domain/wording';
 import type { ViewControl } from '../hooks/useView';
 import { COLUMN_LINES, columnWidth, PersonLine, TABLE_PARTS } from './PersonLine';
+import { Legend } from './TimelineChart';
 
 const PEOPLE_AT_A_TIME = 100;
 
@@ -61,6 +62,7 @@ export function PeopleTable({ summary, control }: { summary: Summary; control: V
       <View className={`flex-row items-start pl-4 ${wide ? 'pr-12' : 'pr-4'}`}>
         <View className={parts.name}>
           <SortHeading column="name" control={control} />
+          {!wide && <Legend stacked />}
         </View>
         <View className={parts.figures}>
           {COLUMN_LINES.map((columns, line) => (

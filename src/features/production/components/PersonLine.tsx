@@ -13,12 +13,12 @@ export const COLUMN_LINES: FigureColumn[][] = [
 ];
 
 export function columnWidth(column: FigureColumn): string {
-  return column === 'logs' || column === 'days' ? 'flex-[3]' : 'flex-[5]';
+  return column === 'logs' || column === 'days' ? 'flex-[1]' : 'flex-[2]';
 }
 
 export const TABLE_PARTS = {
   wide: { name: 'flex-[2]', figures: 'flex-[3] flex-row', line: 'flex-1 flex-row items-center' },
-  narrow: { name: 'min-w-14 flex-1', figures: 'w-64 shrink', line: 'flex-row items-center' },
+  narrow: { name: 'min-w-12 flex-1', figures: 'w-60 shrink', line: 'flex-row items-center' },
 };
 
 const TEST_IDS: Record<FigureColumn, string> = {
@@ -63,7 +63,7 @@ export function PersonLine({ row, testID, longest, onPress }: PersonLineProps): 
   const name = (
     <AppText variant="strong" className="flex-1">
       {row.name}
-      {row.note ? <AppText variant="caption">{` (${row.note})`}</AppText> : null}
+      {row.note ? <AppText variant="caption">{wide ? `\n${row.note}` : ` (${row.note})`}</AppText> : null}
     </AppText>
   );
   const bars = <View className="flex-1">{!isTotal && <ComparisonBars row={row} longest={longest} />}</View>;

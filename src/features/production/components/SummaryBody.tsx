@@ -35,7 +35,7 @@ export function SummaryBody({ summary, control }: { summary: Summary; control: V
       ) : (
         totals
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         {(['worker', 'supervisor'] as const).map(by => (
           <Chip key={by} label={`By ${by}`} selected={view.by === by} onPress={() => change({ by })} />
         ))}

@@ -10,10 +10,10 @@ import type { Timeline } from '../domain/timeline';
 const HEIGHT = 170;
 const FONT_SIZE = 12;
 
-function Legend(): ReactElement {
+export function Legend({ stacked }: { stacked?: boolean }): ReactElement {
   const palette = usePalette();
   return (
-    <View className="flex-row gap-3">
+    <View className={stacked ? '' : 'flex-row gap-3'}>
       {SERIES.map(series => (
         <View key={series} className="flex-row items-center gap-1.5">
           <View className="h-2.5 w-2.5 rounded-sm" style={{ backgroundColor: palette[series] }} />

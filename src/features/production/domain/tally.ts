@@ -49,6 +49,10 @@ export function spellDifference(hundredths: number): string {
   return `${['−', '', '+'][Math.sign(hundredths) + 1]}${spellHundredths(Math.abs(hundredths))}`;
 }
 
-export function spellTally({ logs, drilled, installed }: Tally): string {
-  return `${counted(logs, 'log')} · ${spellFootage(drilled)} drilled · ${spellFootage(installed)} installed`;
+export function spellBothFootages({ drilled, installed }: Tally): string {
+  return `${spellFootage(drilled)} drilled · ${spellFootage(installed)} installed`;
+}
+
+export function spellTally(tally: Tally): string {
+  return `${counted(tally.logs, 'log')} · ${spellBothFootages(tally)}`;
 }
