@@ -30,7 +30,8 @@ function mapValues<From, To>(table: Record<string, From>, convert: (value: From)
 export async function typeset(pages: ConvertedPages, fonts: { normal: string; bold: string }): Promise<Uint8Array> {
   const isFont = (place: string): boolean => place === fonts.normal || place === fonts.bold;
   pdfmake.setUrlAccessPolicy(isFont);
-  pdfmake.setLocalAccessPolicy(isFont);
+  // The browser build reads no local files, and has no such method.
+  pdfmake.setLocalAccessPolicy?.(isFont);
   pdfmake.setFonts({ Inter: { ...fonts } });
   pdfmake.setTableLayouts(mapValues(RULINGS, tableLayout));
   const pdf = pdfmake.createPdf({
