@@ -32,7 +32,7 @@ CREATE TABLE `confirmed_logs` (
 );
 --> statement-breakpoint
 CREATE INDEX `logs_for_production` ON `confirmed_logs` (`status`,`log_date`,`author_id`,`approver_id`,`work_order_id`,`drilled_hundredths`,`installed_hundredths`);--> statement-breakpoint
-CREATE INDEX `logs_by_order` ON `confirmed_logs` (`work_order_id`,`status`,`log_date`,`drilled_hundredths`,`installed_hundredths`);--> statement-breakpoint
+CREATE INDEX `logs_by_order` ON `confirmed_logs` (`work_order_id`,`status`,`log_date`,`drilled_hundredths`,`installed_hundredths`,`updated_at`,`version`);--> statement-breakpoint
 CREATE INDEX `logs_by_author` ON `confirmed_logs` (`author_id`,`status`,`log_date`);--> statement-breakpoint
 CREATE INDEX `logs_to_review` ON `confirmed_logs` (`status`,`work_order_id`,`submitted_at`,`id`,`log_date`) WHERE status = 'submitted';--> statement-breakpoint
 CREATE TABLE `corrections` (

@@ -96,6 +96,8 @@ export const confirmedLogs = sqliteTable('confirmed_logs', logColumns, table => 
     table.log_date,
     table.drilled_hundredths,
     table.installed_hundredths,
+    table.updated_at,
+    table.version,
   ),
   index('logs_by_author').on(table.author_id, table.status, table.log_date),
   index('logs_to_review')
