@@ -36,6 +36,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,server,tests}/**/*.test.ts'],
+      moduleNameMapper: { '^pdfmake$': '<rootDir>/tests/support/pdfmakeByNode.js' },
       transform: {
         '\\.[jt]s$': [
           'babel-jest',

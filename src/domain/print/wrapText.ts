@@ -11,6 +11,7 @@ const LETTER_WIDTHS: [letters: RegExp, ems: number][] = [
   [/^[\u00a1-\u00ff\u0370-\u045f–—→]/, 1.12],
 ];
 const WIDEST_EMS = 1.8;
+const ACCENT_EMS = 0.11;
 const BOLD_GROWTH = 1.12;
 /** A letter with its accents, which a line never parts. */
 const LETTER = /\P{M}\p{M}*|\p{M}+/gu;
@@ -24,6 +25,7 @@ function emsOf(letter: string): number {
   if (ems === undefined) {
     const bare = letter.normalize('NFD');
     ems = LETTER_WIDTHS.find(([letters]) => letters.test(bare))?.[1] ?? WIDEST_EMS;
+    ems += bare.length > 1 ? ACCENT_EMS : 0;
     emsByLetter.set(letter, ems);
   }
   return ems;
