@@ -165,5 +165,5 @@ test('a disabled user is signed out, and an administrator on that device reads a
   await expect(page.getByText('No logs are left to send in.')).toBeVisible();
   await expectDeliveredOnce(crew, { author_id: log.author_id });
   await phone.goto(`/logs/${log.id}`);
-  await expect(page.getByText(/Test Administrator/).first()).toBeVisible();
+  await expect(page.getByText(/(Sent|Delivered).*Test Administrator/)).toBeVisible();
 });
