@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { AppText, Unloaded } from '../../../components';
-import { counted } from '../../../domain/plural';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
 import { useFirstSyncDone } from '../../../infrastructure/react/useDeviceState';
 import { spellRange } from '../domain/dayRange';
-import { isWaiting } from '../domain/logGroups';
 import { thisWeek, viewParams } from '../domain/productionView';
-import { addUp, spellFootage } from '../domain/tally';
+import { spellCounted, spellNotCountedYet } from '../domain/wording';
 import { useSummary } from '../hooks/useSummary';
 import { useToday } from '../hooks/useToday';
 import { TotalsCard } from './TotalsCard';
@@ -22,13 +20,7 @@ export function OwnWeekCard(): ReactElement | null {
   if (!query.data) {
     return query.error ? <Unloaded query={query} /> : null;
   }
-  const { total, beside } = query.data;
-  const inReview = addUp(beside.filter(side => side.group === 'submitted'));
-  const unsynced = addUp(beside.filter(side => isWaiting(side.group)));
-  const notYet = [
-    inReview.logs > 0 && `${spellFootage(inReview.drilled)} awaiting review`,
-    unsynced.logs > 0 && `${spellFootage(unsynced.drilled)} waiting to sync`,
-  ].filter(Boolean);
+  const { total } = query.data;
   return (
     <TotalsCard
       testID="own-week"
@@ -37,7 +29,7 @@ export function OwnWeekCard(): ReactElement | null {
       onPress={() => navigator.navigate('ProductionDetail', viewParams(view))}
     >
       <AppText variant="caption" tabular>
-        {`From ${counted(total.logs, 'approved log')}.${notYet.length > 0 ? ` Not counted yet: ${notYet.join(', ')}.` : ''}`}
+        {[`From ${spellCounted(total.logs, view)}.`, spellNotCountedYet(query.data)].filter(Boolean).join(' ')}
       </AppText>
       {!complete && (
         <AppText variant="caption" ink="warning">

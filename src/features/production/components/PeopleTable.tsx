@@ -1,22 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import {
-  AppText,
-  ArrowDownIcon,
-  ArrowUpIcon,
-  Button,
-  Card,
-  EmptyState,
-  Icon,
-  useIsWide,
-  UsersIcon,
-} from '../../../components';
+import { AppText, ArrowDownIcon, ArrowUpIcon, Button, Card, EmptyState, Icon, UsersIcon } from '../../../components';
 import { sortPeople } from '../domain/people';
 import { sortedBy, type SortColumn } from '../domain/productionView';
 import type { Summary } from '../domain/report';
 import { FIGURE_COLUMNS } from '../domain/wording';
 import type { ViewControl } from '../hooks/useView';
-import { COLUMN_LINES, columnWidth, PersonLine, TABLE_PARTS } from './PersonLine';
+import { PersonLine } from './PersonLine';
+import { TableLine } from './TableLine';
 import { Legend } from './TimelineChart';
 
 const PEOPLE_AT_A_TIME = 100;
@@ -36,7 +27,7 @@ function SortHeading({
       role="button"
       aria-label={`Sort by ${heading}${active ? `, now ${order}` : ''}`}
       onPress={() => change(sortedBy(view, column))}
-      className={`min-h-12 flex-row items-center gap-0.5 active:opacity-60 ${column === 'name' ? '' : `justify-end ${columnWidth(column)}`}`}
+      className={`min-h-11 flex-row items-center gap-0.5 active:opacity-60 ${column === 'name' ? '' : 'justify-end'}`}
     >
       {active && <Icon glyph={view.dir === 'asc' ? ArrowUpIcon : ArrowDownIcon} ink="info" size={14} />}
       <AppText variant="label" ink={active ? 'info' : 'subtle'} className="shrink text-right">
@@ -47,9 +38,7 @@ function SortHeading({
 }
 
 export function PeopleTable({ summary, control }: { summary: Summary; control: ViewControl }): ReactElement {
-  const wide = useIsWide();
   const [shown, setShown] = useState(PEOPLE_AT_A_TIME);
-  const parts = TABLE_PARTS[wide ? 'wide' : 'narrow'];
   const people = sortPeople(summary.people, control.view);
   const longest = people.reduce((most, row) => Math.max(most, row.drilled, row.installed), 1);
   if (people.length === 0) {
@@ -59,20 +48,12 @@ export function PeopleTable({ summary, control }: { summary: Summary; control: V
   }
   return (
     <Card className="">
-      <View className={`flex-row items-start pl-4 ${wide ? 'pr-12' : 'pr-4'}`}>
-        <View className={parts.name}>
-          <SortHeading column="name" control={control} />
-          {!wide && <Legend stacked />}
-        </View>
-        <View className={parts.figures}>
-          {COLUMN_LINES.map((columns, line) => (
-            <View key={line} className={parts.line}>
-              {columns.map(column => (
-                <SortHeading key={column} column={column} control={control} />
-              ))}
-            </View>
-          ))}
-        </View>
+      <View className="px-4 py-1">
+        <TableLine
+          name={<SortHeading column="name" control={control} />}
+          bars={<Legend />}
+          cell={column => <SortHeading column={column} control={control} />}
+        />
       </View>
       {people.slice(0, shown).map(row => (
         <PersonLine

@@ -10,14 +10,14 @@ import {
   FieldError,
   Icon,
   IconButton,
-  useIsWide,
 } from '../../../components';
 import { adjacentRange, sameRange, spellRange, usualRanges } from '../domain/dayRange';
+import { useIsRoomy } from '../hooks/useIsRoomy';
 import type { ViewControl } from '../hooks/useView';
 
 export function RangePicker({ control }: { control: ViewControl }): ReactElement {
   const { view, today, dates, rangeProblem, change, setDate } = control;
-  const wide = useIsWide();
+  const roomy = useIsRoomy();
   const [choosing, setChoosing] = useState(false);
   const datesShown = choosing || rangeProblem !== undefined;
 
@@ -39,12 +39,12 @@ export function RangePicker({ control }: { control: ViewControl }): ReactElement
   );
 
   return (
-    <View className={wide ? 'flex-row items-start gap-3' : 'gap-2'}>
+    <View className={roomy ? 'flex-row items-start gap-3' : 'gap-2'}>
       <ScrollView
-        horizontal={!wide}
+        horizontal={!roomy}
         showsHorizontalScrollIndicator={false}
-        className={wide ? 'flex-1' : '-mx-4 grow-0'}
-        contentContainerClassName={`flex-row gap-2 ${wide ? 'flex-wrap' : 'px-4'}`}
+        className={roomy ? 'flex-1' : '-mx-4 grow-0'}
+        contentContainerClassName={`flex-row gap-2 ${roomy ? 'flex-wrap' : 'px-4'}`}
       >
         {usualRanges(today).map(({ label, range }) => (
           <Chip
@@ -55,7 +55,7 @@ export function RangePicker({ control }: { control: ViewControl }): ReactElement
           />
         ))}
       </ScrollView>
-      <View className={`rounded-xl border border-border bg-card ${wide ? 'w-96' : ''}`}>
+      <View className={`rounded-xl border border-border bg-card ${roomy ? 'w-[352px]' : ''}`}>
         <View className="flex-row items-center">
           {step(-1)}
           <Pressable

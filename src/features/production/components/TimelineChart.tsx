@@ -10,10 +10,10 @@ import type { Timeline } from '../domain/timeline';
 const HEIGHT = 170;
 const FONT_SIZE = 12;
 
-export function Legend({ stacked }: { stacked?: boolean }): ReactElement {
+export function Legend(): ReactElement {
   const palette = usePalette();
   return (
-    <View className={stacked ? '' : 'flex-row gap-3'}>
+    <View className="flex-row flex-wrap gap-x-3">
       {SERIES.map(series => (
         <View key={series} className="flex-row items-center gap-1.5">
           <View className="h-2.5 w-2.5 rounded-sm" style={{ backgroundColor: palette[series] }} />

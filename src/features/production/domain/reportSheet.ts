@@ -73,7 +73,7 @@ function peopleTable({ view, people, total }: Summary): Block {
 function besideTable({ beside }: Summary): Block {
   return flowingTable({
     title: 'Not in the totals',
-    columns: [{ heading: 'Logs that are', share: 354 }, ...figureColumns(['logs', 'drilled', 'installed'])],
+    columns: [{ heading: 'Status', share: 354 }, ...figureColumns(['logs', 'drilled', 'installed'])],
     rows: beside.map(side => [
       SIDE_LABELS[side.group],
       side.logs.toLocaleString('en-US'),

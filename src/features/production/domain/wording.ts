@@ -3,12 +3,12 @@ import type { Role } from '../../../domain/directory';
 import { counted } from '../../../domain/plural';
 import type { Roster } from '../../../domain/Roster';
 import { spellRange } from './dayRange';
-import { SIDE_LABELS } from './logGroups';
+import { isWaiting, SIDE_LABELS } from './logGroups';
 import { personLabeller, spellPerson, type FigureColumn, type Figures } from './people';
 import { FILTER_LABELS, FILTERS, type Filter, type ProductionView } from './productionView';
 import type { ReportedLog, Summary } from './report';
 import { seesCrews, type Viewer } from './selection';
-import { spellDifference, spellHundredths } from './tally';
+import { spellDifference, spellFootage, spellHundredths } from './tally';
 
 export interface Freshness {
   lastSyncedAt: number | null;
@@ -29,7 +29,7 @@ export function spellScope(role: Role): string {
   if (role === 'admin') {
     return 'All work orders';
   }
-  return role === 'supervisor' ? 'Your work orders and logs you approved' : 'Your own logs';
+  return role === 'supervisor' ? 'Your work orders and approvals' : 'Your own logs';
 }
 
 export function spellCounted(logs: number, { archived }: Pick<ProductionView, 'archived'>): string {
@@ -41,6 +41,17 @@ export function spellTrend({ total, before }: Summary): string | null {
   const percent = total.drilledBefore > 0 ? Math.round((100 * total.change) / total.drilledBefore) : 0;
   const share = percent === 0 ? '' : ` (${spellDifference(percent * 100)}%)`;
   return before && `${spellDifference(total.change)} ft drilled${share} against ${spellRange(before)}`;
+}
+
+/** What may yet change the totals. A waiting correction has no footage here, since its log may be in them already. */
+export function spellNotCountedYet({ beside }: Summary): string | null {
+  const parts = beside.flatMap(({ group, logs, drilled }) => {
+    if (group === 'submitted' || group === 'approving') {
+      return [`${spellFootage(drilled)} ${group === 'submitted' ? 'awaiting review' : 'approved but not synced'}`];
+    }
+    return isWaiting(group) ? [`${counted(logs, group === 'correcting' ? 'correction' : 'log')} waiting to sync`] : [];
+  });
+  return parts.length > 0 ? `Not counted yet: ${parts.join(', ')}.` : null;
 }
 
 export function spellIncomplete({ remaining }: Freshness): string {
@@ -82,7 +93,7 @@ export function activeFilters(view: ProductionView, roster: Roster): { filter: F
 /** What the figures cover, for a reader who has the file and not the screen. */
 export function coverage(view: ProductionView, { me, roster }: Viewer): string[] {
   return [
-    spellScope(me.role),
+    spellScope(me.role).replace('Your', () => `${roster.nameOf(me.id)}’s`),
     ...activeFilters(view, roster).map(({ text }) => text),
     view.archived ? 'Approved and archived logs' : 'Approved logs',
   ];
