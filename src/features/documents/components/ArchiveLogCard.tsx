@@ -29,7 +29,7 @@ export function ArchiveLogCard({ log }: { log: BoreLog }): ReactElement {
         </View>
         <Icon glyph={ChevronRightIcon} />
       </Pressable>
-      <View className="min-h-16 border-t border-border py-2 pl-4 pr-2">
+      <View className="min-h-16 border-t border-border px-4 py-3">
         <LogPdfs log={log} />
       </View>
     </Card>

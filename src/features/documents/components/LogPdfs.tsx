@@ -27,7 +27,7 @@ function PdfRow({ log, pdf, current }: { log: BoreLog; pdf: FiledPdf; current: b
   const name = `PDF version ${pdf.version}${current ? ', current' : ''}`;
   return (
     <View testID="pdf-row" className="gap-1">
-      <View className="flex-row items-center gap-1">
+      <View className="-mr-3 flex-row items-center gap-1">
         <Pressable
           role="button"
           aria-label={`View ${name}`}
@@ -40,7 +40,7 @@ function PdfRow({ log, pdf, current }: { log: BoreLog; pdf: FiledPdf; current: b
               <AppText variant="strong" ink="info">{`PDF version ${pdf.version}`}</AppText>
               {current && <Pill label="current" tone="success" glyph={CheckIcon} />}
             </View>
-            <AppText variant="caption">{`${spellMoment(pdf.generated_at)}${pdf.saved ? ' · Opens offline' : ''}`}</AppText>
+            <AppText variant="caption">{`${spellMoment(pdf.generated_at)}${pdf.saved ? ' · Opens\u00a0offline' : ''}`}</AppText>
           </View>
         </Pressable>
         <IconButton

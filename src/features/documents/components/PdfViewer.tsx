@@ -42,7 +42,7 @@ export function PdfViewer({ log, pdf }: { log: BoreLog; pdf: FiledPdf | undefine
       footer={footer}
     >
       {cautions.map(caution => (
-        <View key={caution} className={`px-2 pb-2 ${pageColumn()}`}>
+        <View key={caution} className={`px-2 pt-2 ${pageColumn()}`}>
           <Banner tone="warning" message={caution} />
         </View>
       ))}

@@ -45,7 +45,8 @@ test('an approval and a correction made offline each get the PDF of their own ve
 
 test('while an upload fails, its maker is told so and billing that the PDF has not arrived', async () => {
   const { billing } = await billingWithPdf();
-  supervisor.interference = (exchange, pass) => (exchange.path.includes('/pdfs') ? Promise.reject(new Error()) : pass());
+  supervisor.interference = (exchange, pass) =>
+    exchange.path.includes('/pdfs') ? Promise.reject(new Error()) : pass();
   await supervisor.correct(id, { drilled_ft: 420 });
   await supervisor.sync();
   await billing.sync();

@@ -1,5 +1,6 @@
 import type { BoreLog, Correction, LogEvent } from '../../../domain/boreLog';
 import type { LogSnapshot } from '../../../domain/logContent';
+import { queuedCorrections } from '../../../domain/queue/queuedCorrections';
 import type { SyncItem } from '../../../domain/queue/syncItem';
 
 export interface HistoryEntry extends Omit<LogEvent, 'action'> {
@@ -9,18 +10,11 @@ export interface HistoryEntry extends Omit<LogEvent, 'action'> {
   waiting: boolean;
 }
 
-function queuedCorrections(items: readonly SyncItem[], ownerId: string): HistoryEntry[] {
-  return items
-    .filter(item => item.op === 'correction')
-    .map(({ payload: { reason, before, after }, version, created_at }) => ({
-      action: 'correct',
-      by: ownerId,
-      at: new Date(created_at).toISOString(),
-      version: version + 1,
-      reason,
-      correction: { before, after: { ...before, ...after } },
-      waiting: true,
-    }));
+function entryOf(
+  { editor_id, created_at, version, reason, before, after }: Correction,
+  waiting: boolean,
+): HistoryEntry {
+  return { action: 'correct', by: editor_id, at: created_at, version, reason, correction: { before, after }, waiting };
 }
 
 /** Everything that led to `log`, oldest first. The order comes from versions, never from anyone's clock. */
@@ -30,20 +24,12 @@ export function historyOf(
   items: readonly SyncItem[],
   ownerId: string,
 ): HistoryEntry[] {
-  const queued = queuedCorrections(items, ownerId);
+  const queued = queuedCorrections(items, ownerId).map(correction => entryOf(correction, true));
   // A pull may have brought corrections that the working copy on the screen does not include.
   const confirmedUpTo = log.version - queued.length;
   const confirmed = corrections
     .filter(({ version }) => version <= confirmedUpTo)
-    .map(({ editor_id, created_at, version, reason, before, after }): HistoryEntry => ({
-      action: 'correct',
-      by: editor_id,
-      at: created_at,
-      version,
-      reason,
-      correction: { before, after },
-      waiting: false,
-    }));
+    .map(correction => entryOf(correction, false));
   const firstQueuedEvent = log.events.length - items.filter(item => item.op === 'status_change').length;
   const events = log.events.map((event, index) => ({ ...event, waiting: index >= firstQueuedEvent }));
   // The sort is stable, so a correction stays ahead of what was done to the version that it made.

@@ -2,14 +2,11 @@ import type { PDFPageProxy, RenderTask } from 'pdfjs-dist';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { PdfNotice } from './PdfNotice';
 
-interface PdfCanvasProps {
-  page: PDFPageProxy;
-  /** How many pixels wide to draw it, whatever size it is shown at. */
-  pixels: number;
-}
+/** Enough to pinch it larger. More would make small type ragged when the browser scales it down. */
+const LEAST_DENSITY = 2;
 
 /** One page, as wide as its parent. It holds a picture only while it is on the screen, since each takes megabytes. */
-export function PdfCanvas({ page, pixels }: PdfCanvasProps): ReactElement {
+export function PdfCanvas({ page }: { page: PDFPageProxy }): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
   const [failed, setFailed] = useState(false);
   const { width, height } = page.getViewport({ scale: 1 });
@@ -19,7 +16,9 @@ export function PdfCanvas({ page, pixels }: PdfCanvasProps): ReactElement {
     const watcher = new IntersectionObserver((entries): void => {
       drawing?.cancel();
       frame.current?.replaceChildren();
-      if (entries[entries.length - 1]?.isIntersecting) {
+      const latest = entries[entries.length - 1];
+      if (latest?.isIntersecting) {
+        const pixels = latest.boundingClientRect.width * Math.max(LEAST_DENSITY, devicePixelRatio);
         const viewport = page.getViewport({ scale: pixels / width });
         const size = { width: viewport.width, height: viewport.height, className: 'block h-full w-full' };
         const canvas = Object.assign(document.createElement('canvas'), size);
@@ -35,7 +34,7 @@ export function PdfCanvas({ page, pixels }: PdfCanvasProps): ReactElement {
       watcher.disconnect();
       drawing?.cancel();
     };
-  }, [page, pixels, width]);
+  }, [page, width]);
 
   const shape = { aspectRatio: width / height };
   return failed ? <PdfNotice failed /> : <div ref={frame} aria-hidden className="w-full bg-white" style={shape} />;

@@ -5,8 +5,6 @@ import { PdfNotice } from './PdfNotice';
 import type { PdfViewProps } from './props';
 import { usePdfPages } from './usePdfPages.web';
 
-const THUMBNAIL_PIXELS = 400;
-
 /** As wide as its parent, in the shape of a Letter page. */
 export function PdfThumbnail({ bytes, label }: PdfViewProps): ReactElement {
   const pages = usePdfPages(bytes, 1);
@@ -14,7 +12,7 @@ export function PdfThumbnail({ bytes, label }: PdfViewProps): ReactElement {
     <View className="aspect-[17/22] w-full">
       {pages?.[0] ? (
         <div role="img" aria-label={label}>
-          <PdfCanvas page={pages[0].page} pixels={THUMBNAIL_PIXELS} />
+          <PdfCanvas page={pages[0].page} />
         </div>
       ) : (
         <PdfNotice failed={pages === null} />

@@ -74,7 +74,9 @@ test('markup in a field prints as typed', async () => {
 
 test('ten renders at once each give their own PDF', async () => {
   const footages = Array.from({ length: 10 }, (_, index) => 2000 + index);
-  const pdfs = await Promise.all(footages.map(feet => print(sampleSheet({ drilled_ft: feet, stations: stationsOf(2) }))));
+  const pdfs = await Promise.all(
+    footages.map(feet => print(sampleSheet({ drilled_ft: feet, stations: stationsOf(2) }))),
+  );
   expect(pdfs.map(pdf => Number(/DRILLED 2,(\d+)/.exec(pdfText(pdf))[1]) + 2000)).toEqual(footages);
 });
 
