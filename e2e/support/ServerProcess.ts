@@ -29,7 +29,7 @@ export class ServerProcess {
   async start() {
     const PORT = this.url ? new URL(this.url).port : '0';
     const env = { PATH: process.env.PATH, PORT, DATA_DIR: this.dataDir, SETUP_CODE, ...this.settings };
-    const child = spawn(this.command[0], [...this.command.slice(1), 'serve'], { env, cwd: this.dataDir });
+    const child = spawn(this.command[0]!, [...this.command.slice(1), 'serve'], { env, cwd: this.dataDir });
     this.child = child;
     const from = this.output.length;
     this.url = await new Promise((resolve, reject) => {
@@ -37,7 +37,7 @@ export class ServerProcess {
       const read = (chunk: Buffer) => {
         this.output += chunk;
         listening ??= /is listening on (\S+)\n/.exec(this.output.slice(from));
-        if (listening) resolve(listening[1]);
+        if (listening) resolve(listening[1]!);
       };
       child.stdout.on('data', read);
       child.stderr.on('data', read);

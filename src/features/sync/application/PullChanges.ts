@@ -1,13 +1,10 @@
 import { LIMITS } from '../../../domain/limits';
-import type { PullPage, PullQuery } from '../../../domain/syncWire';
+import type { PullPage } from '../../../domain/syncWire';
 import { Allowance } from '../domain/Allowance';
 import { countWaitingLogs } from '../domain/planBatch';
 import { recheckAll } from './recheck';
 import type { SyncContext } from './SyncContext';
 import type { SyncLedger } from './SyncLedger';
-
-/** Small, so that a backlog of news never delays the answer to a push. */
-const LOGS_WITH_A_PUSH = 50;
 
 /** Brings the server's changes, a page at a time. A page and its cursor commit together, so it can resume anywhere. */
 export class PullChanges {
@@ -15,10 +12,6 @@ export class PullChanges {
   private readonly allowance = new Allowance(1000, 10, LIMITS.logsPerPage);
 
   constructor(private readonly context: SyncContext) {}
-
-  queryWithPush(since: string | undefined): PullQuery {
-    return { since, limit: Math.min(LOGS_WITH_A_PUSH, this.allowance.size) };
-  }
 
   /** `first` is a page that came with a push. */
   async run(first?: PullPage): Promise<void> {

@@ -1,13 +1,7 @@
+import { LIMITS } from '../../../domain/limits';
 import { isFieldWork, writesOf, type SyncItem } from '../../../domain/queue/syncItem';
 import { Refusal } from '../../../domain/refusal';
-import {
-  SKIPPED,
-  type PullPage,
-  type PullQuery,
-  type PushReply,
-  type PushRequest,
-  type PushWrite,
-} from '../../../domain/syncWire';
+import { SKIPPED, type PullPage, type PushReply, type PushRequest, type PushWrite } from '../../../domain/syncWire';
 import { Allowance } from '../domain/Allowance';
 import { waitBeforeTry } from '../domain/backoff';
 import { byLog, countWaitingLogs, planBatch, type ItemOutline } from '../domain/planBatch';
@@ -19,10 +13,13 @@ import type { SyncLedger } from './SyncLedger';
 export interface PushOptions {
   ignoreBackoff: boolean;
   /** Asks for the next page along with the last batch. */
-  pull?: PullQuery;
+  pull?: { since: string | undefined };
   /** An administrator is delivering this user's edits and submits. */
   onBehalfOf?: string;
 }
+
+/** In logs. Few, so that a backlog of news never delays the answer to a push. */
+const NEWS_WITH_A_PUSH = 20;
 
 interface Batch {
   items: SyncItem[];
@@ -116,7 +113,11 @@ export class PushWrites {
       epoch: batch.epoch,
       on_behalf_of: options.onBehalfOf,
       writes: batch.items.map(toWire),
-      pull: batch.last ? options.pull : undefined,
+      // The batch's own logs count towards the page's limit, though they are left out of it.
+      pull:
+        batch.last && options.pull
+          ? { ...options.pull, limit: Math.min(byLog(batch.items).size + NEWS_WITH_A_PUSH, LIMITS.logsPerPage) }
+          : undefined,
     };
     const startedAt = platform.clock.now();
     try {

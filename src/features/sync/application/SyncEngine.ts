@@ -116,7 +116,7 @@ export class SyncEngine implements SyncControl {
     this.show({ ...this.current, running: true });
     if (!position?.rechecking) {
       try {
-        await this.pull.run(await this.push.run({ ignoreBackoff, pull: this.pull.queryWithPush(position?.cursor) }));
+        await this.pull.run(await this.push.run({ ignoreBackoff, pull: { since: position?.cursor } }));
       } catch (error) {
         if (!(error instanceof Refusal && error.code === 'epoch_changed')) {
           throw error;
