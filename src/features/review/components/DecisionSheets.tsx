@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet, TextField } from '../../../components';
+import { Button, ConfirmSheet, Problem, Sheet, TextField } from '../../../components';
 import type { Review } from '../hooks/useReview';
 import { ChangedBanner } from './LogBanners';
 
@@ -7,22 +7,17 @@ import { ChangedBanner } from './LogBanners';
 export function DecisionSheets({ review, authorId }: { review: Review; authorId: string }): ReactElement | null {
   const [reason, setReason] = useState('');
   const { decide, asking } = review;
-  const shared = {
-    busy: decide.busy,
-    disabled: review.missed !== null,
-    problem: decide.fields.reason ? null : decide.problem,
-    onClose: () => review.ask(null),
+  const disabled = review.missed !== null;
+  const close = (): void => review.ask(null);
+  const type = (text: string): void => {
+    setReason(text);
+    decide.clear();
   };
   const changed = <ChangedBanner review={review} authorId={authorId} />;
   if (asking === 'reject') {
+    // No Cancel button: it would lie over Approve, where the second half of a double tap would land.
     return (
-      <ConfirmSheet
-        destructive
-        title="Reject this log"
-        confirmLabel="Reject log"
-        onConfirm={() => decide.run({ action: 'reject', reason })}
-        {...shared}
-      >
+      <Sheet title="Reject this log" onClose={close}>
         {changed}
         <TextField
           autoFocus
@@ -30,13 +25,18 @@ export function DecisionSheets({ review, authorId }: { review: Review; authorId:
           label="Reason"
           hint="The log goes back to its author. Say what to fix."
           value={reason}
-          onChangeText={text => {
-            setReason(text);
-            decide.clear();
-          }}
+          onChangeText={type}
           error={decide.fields.reason}
         />
-      </ConfirmSheet>
+        <Problem message={decide.fields.reason ? null : decide.problem} />
+        <Button
+          kind="danger"
+          label="Reject log"
+          busy={decide.busy}
+          disabled={disabled}
+          onPress={() => decide.run({ action: 'reject', reason })}
+        />
+      </Sheet>
     );
   }
   return (
@@ -46,8 +46,11 @@ export function DecisionSheets({ review, authorId }: { review: Review; authorId:
         title="Archive this log?"
         message="It leaves production totals and billing’s view, and can no longer be corrected. This cannot be undone."
         confirmLabel="Archive log"
+        busy={decide.busy}
+        disabled={disabled}
+        problem={decide.problem}
         onConfirm={() => decide.run({ action: 'archive' })}
-        {...shared}
+        onClose={close}
       >
         {changed}
       </ConfirmSheet>
