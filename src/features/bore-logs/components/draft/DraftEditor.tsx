@@ -4,6 +4,7 @@ import type { LogContent } from '../../../../domain/logContent';
 import { useDraft } from '../../hooks/useDraft';
 import type { OrderChoice } from '../form/JobCard';
 import { LogFormPage } from '../form/LogFormPage';
+import { DeleteButton } from './DeleteButton';
 import { DraftNotices } from './DraftNotices';
 import { SaveFailure, SaveWords } from './SaveState';
 import { SubmitCard } from './SubmitCard';
@@ -21,6 +22,7 @@ export function DraftEditor({ log, content, orderChoice, onSavedAs }: DraftEdito
     <LogFormPage
       title={log ? 'Bore log' : 'New bore log'}
       subtitle={<SaveWords autosave={draft.autosave} />}
+      actions={<DeleteButton autosave={draft.autosave} />}
       editor={draft.editor}
       orderChoice={orderChoice}
       alert={<SaveFailure autosave={draft.autosave} />}
