@@ -1,3 +1,4 @@
+const { readdirSync, readFileSync } = require('node:fs');
 const phonePreset = require('@react-native/jest-preset');
 
 /** Packages that ship Flow, JSX or ES modules to a phone, which Metro would compile. */
@@ -13,10 +14,19 @@ const UNCOMPILED = [
   'uuid',
 ];
 
+/** Migrations are inlined when code is compiled. Jest's cache goes by its settings, so they are made one of those. */
+const MIGRATIONS = `${__dirname}/drizzle/migrations`;
+const globals = {
+  migrationText: readdirSync(MIGRATIONS)
+    .filter(file => file.endsWith('.sql'))
+    .map(file => readFileSync(`${MIGRATIONS}/${file}`, 'utf8')),
+};
+
 function phoneProject(platform) {
   return {
     ...phonePreset,
     displayName: platform,
+    globals,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
     resolver: '<rootDir>/tests/phone/resolver.js',
@@ -34,6 +44,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      globals,
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,server,tests}/**/*.test.ts'],
       moduleNameMapper: { '^pdfmake$': '<rootDir>/tests/support/pdfmakeByNode.js' },

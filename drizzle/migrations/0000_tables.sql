@@ -67,6 +67,15 @@ CREATE TABLE `notices` (
 );
 --> statement-breakpoint
 CREATE INDEX `notices_by_record` ON `notices` (`record_id`);--> statement-breakpoint
+CREATE TABLE `order_tallies` (
+	`work_order_id` text NOT NULL,
+	`status` text NOT NULL,
+	`logs` integer NOT NULL,
+	`drilled` integer NOT NULL,
+	`installed` integer NOT NULL,
+	PRIMARY KEY(`work_order_id`, `status`)
+);
+--> statement-breakpoint
 CREATE TABLE `pdf_documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`bore_log_id` text NOT NULL,

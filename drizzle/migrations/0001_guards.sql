@@ -35,3 +35,31 @@ BEGIN SELECT RAISE(ABORT, 'A queued write needs its working copy'); END;
 CREATE TRIGGER sent_payload_is_frozen BEFORE UPDATE OF payload, frozen ON sync_items
 WHEN old.frozen AND (new.payload <> old.payload OR NOT new.frozen)
 BEGIN SELECT RAISE(ABORT, 'A write that was handed to the network cannot change'); END;
+--> statement-breakpoint
+CREATE TRIGGER tally_new_log AFTER INSERT ON confirmed_logs
+BEGIN
+  INSERT INTO order_tallies (work_order_id, status, logs, drilled, installed)
+  SELECT new.work_order_id, new.status, 1, ifnull(new.drilled_hundredths, 0), ifnull(new.installed_hundredths, 0)
+  WHERE new.status IN ('approved', 'archived') AND new.work_order_id IS NOT NULL
+  ON CONFLICT (work_order_id, status) DO UPDATE
+  SET logs = logs + 1, drilled = drilled + excluded.drilled, installed = installed + excluded.installed;
+END;
+--> statement-breakpoint
+CREATE TRIGGER tally_changed_log AFTER UPDATE ON confirmed_logs
+BEGIN
+  UPDATE order_tallies SET logs = logs - 1, drilled = drilled - ifnull(old.drilled_hundredths, 0),
+    installed = installed - ifnull(old.installed_hundredths, 0)
+  WHERE work_order_id = old.work_order_id AND status = old.status;
+  INSERT INTO order_tallies (work_order_id, status, logs, drilled, installed)
+  SELECT new.work_order_id, new.status, 1, ifnull(new.drilled_hundredths, 0), ifnull(new.installed_hundredths, 0)
+  WHERE new.status IN ('approved', 'archived') AND new.work_order_id IS NOT NULL
+  ON CONFLICT (work_order_id, status) DO UPDATE
+  SET logs = logs + 1, drilled = drilled + excluded.drilled, installed = installed + excluded.installed;
+END;
+--> statement-breakpoint
+CREATE TRIGGER tally_removed_log AFTER DELETE ON confirmed_logs
+BEGIN
+  UPDATE order_tallies SET logs = logs - 1, drilled = drilled - ifnull(old.drilled_hundredths, 0),
+    installed = installed - ifnull(old.installed_hundredths, 0)
+  WHERE work_order_id = old.work_order_id AND status = old.status;
+END;

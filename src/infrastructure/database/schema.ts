@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { customType, index, integer, sqliteTable, sqliteView, text } from 'drizzle-orm/sqlite-core';
+import { customType, index, integer, primaryKey, sqliteTable, sqliteView, text } from 'drizzle-orm/sqlite-core';
 import { STATUSES, type Correction } from '../../domain/boreLog';
 import { ORDER_ROLES, ROLES } from '../../domain/directory';
 import type { PackedLog } from '../../domain/packedLog';
@@ -104,6 +104,19 @@ export const confirmedLogs = sqliteTable('confirmed_logs', logColumns, table => 
     .on(table.status, table.work_order_id, table.submitted_at, table.id, table.log_date)
     .where(sql`status = 'submitted'`),
 ]);
+
+/** Approved and archived logs summed by work order, so that the archive opens without reading them. Triggers keep it. */
+export const orderTallies = sqliteTable(
+  'order_tallies',
+  {
+    work_order_id: text().notNull(),
+    status: text({ enum: STATUSES }).notNull(),
+    logs: integer().notNull(),
+    drilled: integer().notNull(),
+    installed: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.work_order_id, table.status] })],
+);
 
 /** Logs with this device's queued writes applied. Triggers keep a row here while it has any. */
 export const workingLogs = sqliteTable('working_logs', {

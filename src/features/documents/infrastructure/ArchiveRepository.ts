@@ -2,7 +2,7 @@ import { and, count, desc, eq, gt, gte, lt, ne, or, sql, sum, type SQL } from 'd
 import type { BoreLog } from '../../../domain/boreLog';
 import { unpackLog } from '../../../domain/packedLog';
 import type { DeviceDatabase, Queries } from '../../../infrastructure/database/DeviceDatabase';
-import { confirmedLogs as logs, corrections, workOrders } from '../../../infrastructure/database/schema';
+import { confirmedLogs as logs, corrections, orderTallies } from '../../../infrastructure/database/schema';
 import type { ArchiveShelf, LogPapers } from '../application/ports';
 import { periodBounds, type ArchiveFilter } from '../domain/archiveFilter';
 import type { Tally } from '../domain/archiveTree';
@@ -42,33 +42,40 @@ async function readLogs(queries: Queries, orderId: string, filter: ArchiveFilter
   return rows.map(row => unpackLog(row.record));
 }
 
+type TallyRow = Tally & { work_order_id: string };
+
+function sumPeriod(queries: Queries, orders: SQL | undefined, filter: ArchiveFilter): PromiseLike<TallyRow[]> {
+  // A cross join fixes SQLite's order of work, so that each order is one stretch of `logs_by_order`.
+  return queries
+    .select({
+      work_order_id: orderTallies.work_order_id,
+      logs: count(),
+      drilled: sum(logs.drilled_hundredths).mapWith(Number),
+      installed: sum(logs.installed_hundredths).mapWith(Number),
+    })
+    .from(orderTallies)
+    .crossJoin(logs)
+    .where(and(orders, eq(logs.work_order_id, orderTallies.work_order_id), filtered(filter)))
+    .groupBy(orderTallies.work_order_id);
+}
+
 /** Only what the server has confirmed, so that every device shows billing the same figures. */
 export class ArchiveRepository implements ArchiveShelf {
   constructor(private readonly database: DeviceDatabase) {}
 
   /** By work order, for those with a log that matches: all of them, or the one given. */
   async tallies(filter: ArchiveFilter, workOrderId?: string): Promise<Map<string, Tally>> {
-    const rows = await this.database.read(queries =>
-      queries
-        .select({
-          id: workOrders.id,
-          logs: count(),
-          drilled: sum(logs.drilled_hundredths).mapWith(Number),
-          installed: sum(logs.installed_hundredths).mapWith(Number),
-        })
-        // A cross join fixes SQLite's order of work, so that each order is one stretch of `logs_by_order`.
-        .from(workOrders)
-        .crossJoin(logs)
-        .where(
-          and(
-            eq(logs.work_order_id, workOrders.id),
-            workOrderId === undefined ? undefined : eq(workOrders.id, workOrderId),
-            filtered(filter),
-          ),
-        )
-        .groupBy(workOrders.id),
+    const orders = and(
+      eq(orderTallies.status, filter.status),
+      gt(orderTallies.logs, 0),
+      workOrderId === undefined ? undefined : eq(orderTallies.work_order_id, workOrderId),
     );
-    return new Map(rows.map(({ id, ...tally }) => [id, tally]));
+    const rows = await this.database.read<TallyRow[]>(queries =>
+      inPeriod(filter) ? sumPeriod(queries, orders, filter) : queries.select().from(orderTallies).where(orders),
+    );
+    return new Map(
+      rows.map(row => [row.work_order_id, { logs: row.logs, drilled: row.drilled, installed: row.installed }]),
+    );
   }
 
   /** Newest first. */

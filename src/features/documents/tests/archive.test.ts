@@ -59,6 +59,29 @@ test('the tree sums approved logs exactly, and a search keeps a match under its 
   expect(tree(world.billing, '').map(([, drilled]) => drilled)).toEqual([80030, 80030, 80030]);
 });
 
+test('the kept totals equal a fresh sum through corrections, a move, archiving and loss of sight', async () => {
+  const other = await world.addOrder('WO-2', [world.worker, world.supervisor]);
+  const [first, second, third] = [await approved({}), await approved({}), await approved({})];
+  const admin = await world.deviceOf(world.admin);
+  const billing = await world.deviceOf(world.billing);
+  await admin.correct(first, { drilled_ft: 410.5 });
+  await admin.correct(second, { work_order_id: other.id });
+  await admin.decide(third, { action: 'archive' });
+  await admin.sync();
+  await billing.sync();
+  const tallies = async (device, status) => {
+    const kept = await device.get(ArchiveRepository).tallies(filter({ status }));
+    expect(kept).toEqual(await device.get(ArchiveRepository).tallies(filter({ status, from: '2000-01-01' })));
+    return Object.fromEntries([...kept].map(([id, { logs, drilled }]) => [id, [logs, drilled]]));
+  };
+  expect(await tallies(admin, 'approved')).toEqual({ [world.order.id]: [1, 41050], [other.id]: [1, 40000] });
+  expect(await tallies(admin, 'archived')).toEqual({ [world.order.id]: [1, 40000] });
+  expect(await tallies(billing, 'approved')).toEqual({ [world.order.id]: [1, 41050] });
+  await world.assign([world.worker, world.supervisor]);
+  await billing.sync();
+  expect(await tallies(billing, 'approved')).toEqual({});
+});
+
 test('a period finds a log by its approval or any later correction, on whole local days', async () => {
   at('2027-01-20T12:00:00');
   const early = await submitted({ log_date: '2027-01-02' });
