@@ -52,6 +52,9 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** Sync answers are only ever data, and on a weak link a page's headers would outweigh an idle one. */
+const SYNC_HEADERS = { 'content-security-policy': "default-src 'none'", 'x-content-type-options': 'nosniff' };
+
 /** The whole API, not yet listening. Closing it leaves the store open. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { store, now = Date.now, setupCode, publicUrl, smtpUrl, logger = false, https, trustProxy } = options;
@@ -77,7 +80,14 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     frameworkErrors: (_error, request, reply) => sendError(notFound('Address'), request, stamp(reply as FastifyReply)),
   } satisfies FastifyServerOptions);
   const secureHeaders = helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
-  app.addHook('onRequest', (request, reply, done) => secureHeaders(request.raw, stamp(reply).raw, () => done()));
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.url.startsWith('/sync/')) {
+      stamp(reply).headers(SYNC_HEADERS);
+      done();
+    } else {
+      secureHeaders(request.raw, stamp(reply).raw, () => done());
+    }
+  });
   if (logger) {
     app.addHook('onResponse', async ({ log, method, url, ip }, { statusCode: status, elapsedTime }) => {
       log.info({ method, path: url.split('?')[0], status, ms: Math.round(elapsedTime), ip }, 'Request');
