@@ -52,7 +52,7 @@ export function PeopleTable({ summary, control }: { summary: Summary; control: V
         <TableLine
           name={<SortHeading column="name" control={control} />}
           bars={<Legend />}
-          cell={column => <SortHeading column={column} control={control} />}
+          renderCell={column => <SortHeading column={column} control={control} />}
         />
       </View>
       {people.slice(0, shown).map(row => (

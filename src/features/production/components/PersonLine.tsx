@@ -78,7 +78,7 @@ export function PersonLine({ row, testID, longest, onPress }: PersonLineProps): 
           </>
         }
         bars={!isTotal && <ComparisonBars row={row} longest={longest} />}
-        cell={cell}
+        renderCell={cell}
         end={<Icon glyph={ChevronRightIcon} />}
       />
     </Pressable>

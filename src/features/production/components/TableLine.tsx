@@ -9,17 +9,17 @@ const MINOR_COLUMNS: FigureColumn[] = ['days', 'rate', 'change'];
 interface TableLineProps {
   name: ReactNode;
   bars: ReactNode;
-  cell: (column: FigureColumn) => ReactNode;
+  renderCell: (column: FigureColumn) => ReactNode;
   end?: ReactNode;
 }
 
 /** The layout that the table's heading and rows share: one line where there is room, else three. */
-export function TableLine({ name, bars, cell, end }: TableLineProps): ReactElement {
+export function TableLine({ name, bars, renderCell, end }: TableLineProps): ReactElement {
   const roomy = useIsRoomy();
   const cells = (columns: FigureColumn[]): ReactElement[] =>
     columns.map((column, index) => (
       <View key={column} className={index === 0 ? 'flex-1' : 'flex-[2]'}>
-        {cell(column)}
+        {renderCell(column)}
       </View>
     ));
   return roomy ? (

@@ -27,7 +27,10 @@ export async function sampleDevice(logsInSlice?: number) {
   const statements: Parameters<typeof connection.run>[] = [];
   const database = await DeviceDatabase.open({
     close: connection.close,
-    run: (...statement) => (statements.push(statement), connection.run(...statement)),
+    run: (...statement) => {
+      statements.push(statement);
+      return connection.run(...statement);
+    },
   });
   return {
     connection,

@@ -15,7 +15,7 @@ function runIn(TZ: string) {
   return JSON.parse(output.toString());
 }
 
-let inUtc: any[];
+let inUtc: { time: string; label: string; total: object }[];
 beforeAll(() => {
   const entryPoints = [join(__dirname, 'zoneProbe.ts')];
   buildSync({
@@ -31,7 +31,7 @@ beforeAll(() => {
 
 test('a week that ends on a clock change has its seven days', () => {
   const week = inUtc.find(({ time, label }) => time === '2026-03-08T23:59' && label === 'This week');
-  expect(week.total).toMatchObject({ logs: 7, drilled: 100 * (61 + 62 + 63 + 64 + 65 + 66 + 67), change: 4900 });
+  expect(week?.total).toMatchObject({ logs: 7, drilled: 100 * (61 + 62 + 63 + 64 + 65 + 66 + 67), change: 4900 });
 });
 
 test.each([
