@@ -27,7 +27,8 @@ import { Device, SIZES } from './Device';
 import { Network } from './Network';
 import { ServerProcess } from './ServerProcess';
 
-type DeviceOptions = BrowserContextOptions & { size?: keyof typeof SIZES };
+/** With `profile`, a folder, the browser keeps its storage on the disk and not in memory. */
+type DeviceOptions = BrowserContextOptions & { size?: keyof typeof SIZES; profile?: string };
 
 interface Fixtures {
   server: ServerProcess;
@@ -44,18 +45,16 @@ export const test = base.extend<Fixtures>({
 
   crew: async ({ server }, use) => use(await seedCrew(server.url)),
 
-  openDevice: async ({ server, browser }, use) => {
+  openDevice: async ({ server, browser, launchOptions }, use) => {
     const devices: Device[] = [];
     const errors: string[] = [];
-    await use(async (user, { size = 'phone', ...options } = {}) => {
+    await use(async (user, { size = 'phone', profile, ...options } = {}) => {
       const network = new Network(server.url);
       const baseURL = await network.listen();
-      const context = await browser.newContext({
-        baseURL,
-        viewport: SIZES[size],
-        hasTouch: size !== 'desk',
-        ...options,
-      });
+      const settings = { baseURL, viewport: SIZES[size], hasTouch: size !== 'desk', ...options };
+      const context = await (profile
+        ? browser.browserType().launchPersistentContext(profile, { ...launchOptions, ...settings })
+        : browser.newContext(settings));
       network.context = context;
       context.on('weberror', uncaught => errors.push(uncaught.error().stack || uncaught.error().message));
       context.on('console', message => {
