@@ -28,8 +28,18 @@ export function Chip({ label, selected, onPress }: ChoiceProps): ReactElement {
 }
 
 export function CheckRow({ label, detail, selected, onPress }: ChoiceProps & { detail?: string }): ReactElement {
+  // In a browser, a Pressable that is not a button answers only to Enter.
+  const spaceBar = {
+    onKeyDown: (event: { nativeEvent: { key: string }; preventDefault(): void }): void => {
+      if (event.nativeEvent.key === ' ') {
+        event.preventDefault();
+        onPress();
+      }
+    },
+  };
   return (
     <Pressable
+      {...spaceBar}
       role="checkbox"
       aria-label={label}
       aria-checked={selected}
