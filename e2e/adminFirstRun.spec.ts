@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { pdfText } from '../tests/support/readPdf';
+import { Editor } from './support/Editor';
 import { accept, assign, fill, invite, save, takeInvitation, tap, text } from './support/consoleSteps';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
@@ -35,4 +38,39 @@ test('acceptance 2: a work order set up on an empty server is on its worker’s 
   await accept(phone, invitations.Worker!);
   await expect(text(phone, 'WO-1')).toBeVisible();
   await expect(text(phone, 'Main Street fiber')).toBeVisible();
+});
+
+test('from an empty server to billing’s downloaded PDF, by the screens alone', async ({ server, openDevice }) => {
+  test.slow();
+  const invitations = await setUpByTheGuide(await openDevice(undefined, { size: 'desk' }), server, [
+    'Worker',
+    'Supervisor',
+    'Billing',
+  ]);
+
+  const phone = await openDevice();
+  await accept(phone, invitations.Worker!);
+  await expect(text(phone, 'WO-1')).toBeVisible();
+  const editor = await Editor.startNew(phone.page);
+  await editor.typeBore([3, 4.5, 4]);
+  await editor.fillConduitAndFootage('105');
+  await tap(phone, 'Submit');
+  await expect(text(phone, /^submitted$/)).toBeVisible();
+
+  const truck = await openDevice();
+  await accept(truck, invitations.Supervisor!);
+  await truck.page.getByRole('tab', { name: 'Review' }).click();
+  await truck.page.getByTestId('log-card').filter({ visible: true }).click();
+  await tap(truck, 'Approve');
+  await expect.poll(() => truck.network.answered.join(), { timeout: 60_000 }).toMatch(/PUT \S+\/pdfs/);
+
+  const office = await openDevice(undefined, { size: 'desk' });
+  await accept(office, invitations.Billing!);
+  await office.page.getByRole('tab', { name: 'Archive' }).click();
+  await tap(office, /^WO-1.*1 log/);
+  const [file] = await Promise.all([office.page.waitForEvent('download'), tap(office, /^Download PDF version 1/)]);
+  const printed = await pdfText(new Uint8Array(readFileSync(await file.path())));
+  for (const words of ['Test Boring', 'WO-1', 'Main Street fiber', '105 ft', 'Test Worker', 'Test Supervisor']) {
+    expect(printed).toContain(words);
+  }
 });

@@ -73,7 +73,7 @@ test('an invitation says whether its e-mail was sent', async ({ server, crew, op
   await invite(desk, 'New Hand', 'new@example.com', 'Worker');
   await expect(sheet(desk)).toContainText('E-mail sent');
   const code = await desk.page.getByTestId('invitation-code').innerText();
-  expect(received.map(mail => mail.replaceAll("=\r\n", ''))).toEqual([expect.stringContaining(code)]);
+  expect(received.map(mail => mail.replaceAll('=\r\n', ''))).toEqual([expect.stringContaining(code)]);
   await takeInvitation(desk);
   await invite(desk, 'No Mailbox', 'bounce@example.com', 'Worker');
   await expect(sheet(desk)).toContainText('The e-mail could not be sent');

@@ -39,7 +39,12 @@ export function Navigation({
   const { access } = useAccess();
   const linking: typeof links = {
     ...links,
-    getStateFromPath: (path, options) => (access.isSpent(path) ? undefined : getStateFromPath(path, options)),
+    getStateFromPath: (path, options) => {
+      const state = getStateFromPath(path, options);
+      const { name, params } = state?.routes[state.routes.length - 1] ?? {};
+      const { code = '' }: StackRoutes['Invitation'] = params ?? {};
+      return (name === 'Setup' || name === 'Invitation') && access.isSpent(code) ? undefined : state;
+    },
   };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>

@@ -5,7 +5,6 @@ import { StorageLockedError, type DevicePlatform, type Unsubscribe } from '../..
 import type { SessionKeeper, Tokens } from '../../../domain/ports/sessionKeeper';
 import { invalidInput, parseOrRefuse, Refusal } from '../../../domain/refusal';
 import { RetryKey } from '../../../domain/RetryKey';
-import { readEntryLink } from '../domain/entryLink';
 import { readServerAddress } from '../domain/serverAddress';
 import type { AccountKey, DeviceRecords, EntryPath, FrontDoor, OpenWorkspace } from './ports';
 
@@ -20,8 +19,13 @@ export type AccessState<Scope> =
   | { phase: 'signed-in'; services: Scope };
 
 type StoredSession = AccountKey & Tokens;
-/** `server` is the address as typed, and is not needed in a browser or once it is known. */
-type Entry<Schema extends z.ZodType> = z.input<Schema> & { server?: string };
+interface Arrival {
+  /** The address as typed. It is not needed in a browser or once it is known. */
+  server?: string;
+  /** The code in the link that opened the screen, or "" without one. The user may have typed another. */
+  linkCode?: string;
+}
+type Entry<Schema extends z.ZodType> = z.input<Schema> & Arrival;
 
 /** Who is signed in on this device. Nothing here ever touches a user's logs or queue. */
 export class AccessControl<Scope> {
@@ -57,9 +61,9 @@ export class AccessControl<Scope> {
     return this.platform.fixedServerUrl ?? this.address;
   }
 
-  /** True of a set-up or invitation link that has just let someone in here, and is still the app's address. */
-  isSpent(link: string): boolean {
-    return this.spentCodes.includes(readEntryLink(link).code);
+  /** True of a set-up or invitation screen that has let someone in here. Its link may still be the app's address. */
+  isSpent(linkCode: string): boolean {
+    return this.spentCodes.includes(linkCode);
   }
 
   /** Reopens the stored session, with no network. After a failure it can be called again. */
@@ -134,7 +138,7 @@ export class AccessControl<Scope> {
   private async enter(
     path: EntryPath,
     schema: z.ZodType<object>,
-    { server, ...input }: { server?: string; code?: string },
+    { server, linkCode, ...input }: Arrival,
   ): Promise<void> {
     const url =
       this.platform.fixedServerUrl ?? readServerAddress(server ?? this.address, this.platform.allowsPlainHttp);
@@ -145,7 +149,7 @@ export class AccessControl<Scope> {
         const denied = error instanceof Refusal && (error.status === 401 || error.status === 403);
         throw denied ? new Refusal(error.status, error.code, NOT_AUTHORIZED) : error;
       });
-    this.spentCodes.push(...(input.code ? [input.code] : []));
+    this.spentCodes.push(...(linkCode === undefined ? [] : [linkCode]));
     await this.records.welcome(session);
     await this.remember(url);
     const { server_id, access_token, refresh_token } = session;

@@ -32,7 +32,7 @@ export function useInvitationForm(linkCode: string): CheckedForm<z.input<typeof 
   return useCheckedForm({
     schema: invitationForm,
     initial: { server: access.serverUrl(), code: linkCode, password: '' },
-    save: values => access.acceptInvitation(withLinkRead(values)),
+    save: values => access.acceptInvitation({ ...withLinkRead(values), linkCode }),
   });
 }
 
@@ -41,6 +41,6 @@ export function useSetupForm(linkCode: string): CheckedForm<z.input<typeof setup
   return useCheckedForm({
     schema: setupForm,
     initial: { server: access.serverUrl(), code: linkCode, full_name: '', email: '', password: '' },
-    save: values => access.setUp(withLinkRead(values)),
+    save: values => access.setUp({ ...withLinkRead(values), linkCode }),
   });
 }
