@@ -96,7 +96,7 @@ test('a link opened while signed in says so, and works after signing out', async
   await confirm(phone, 'Sign out');
   await fill(phone, { 'New password': 'a long password' });
   await tap(phone, 'Accept invitation');
-  await expect(text(phone, 'New Hand · Worker')).toBeVisible();
+  await expect(text(phone, 'New Hand')).toBeVisible();
   await expect(phone.page).not.toHaveURL(/code=/);
 });
 

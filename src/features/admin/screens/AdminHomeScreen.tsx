@@ -8,7 +8,6 @@ import {
   SectionLabel,
   UsersIcon,
 } from '../../../components';
-import { ROLE_LABELS } from '../../../domain/directory';
 import { counted } from '../../../domain/plural';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
@@ -35,12 +34,7 @@ export function AdminHomeScreen(): ReactElement {
     { route: 'AdminLogs', title: 'All bore logs', glyph: ClipboardListIcon, detail: 'Find, correct and archive' },
   ] as const;
   return (
-    <Page
-      title="Home"
-      subtitle={`${me.full_name} · ${ROLE_LABELS.admin}`}
-      actions={<HomeActions />}
-      onRefresh={() => sync.retryNow()}
-    >
+    <Page title="Home" subtitle={me.full_name} actions={<HomeActions />} onRefresh={() => sync.retryNow()}>
       <HomeNotices />
       {ready && <FirstStepsCard />}
       {ready && <AttentionFlags />}
