@@ -58,7 +58,11 @@ export function HomeScreen(): ReactElement {
         <View className="mt-2 gap-2">
           <GroupHeading title="My bore logs" />
           {STATUS_GROUPS.filter(group => isEditable(group.status)).map(renderGroup)}
-          {me.role === 'worker' && anyLog.logs.length > 0 && <OwnWeekCard />}
+          {me.role === 'worker' && anyLog.logs.length > 0 && (
+            <View className="mt-3">
+              <OwnWeekCard />
+            </View>
+          )}
           {STATUS_GROUPS.filter(group => !isEditable(group.status)).map(renderGroup)}
           {firstSyncDone && anyLog.loaded && anyLog.logs.length === 0 && (
             <EmptyState glyph={ClipboardListIcon} title="No bore logs yet — tap New." />
