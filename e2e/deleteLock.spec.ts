@@ -55,7 +55,7 @@ test('a failed item still locks after a reload, and says why and when it goes ne
   await phone.shots('sync-failed');
 
   await phone.goto('/');
-  await expect(page.getByRole('img', { name: /lock/i })).toBeVisible();
+  await expect(page.getByRole('img', { name: LOCKED })).toBeVisible();
   await phone.goto(`/logs/${log.id}`);
   await button(page, 'Delete').click();
   await expect(page.getByText(LOCKED)).toBeVisible();
