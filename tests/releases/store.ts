@@ -9,7 +9,9 @@ async function storeRelease(folder: string) {
   mkdirSync(folder);
   const world = await World.create({ onDisk: true });
   const [phone, office] = [await world.deviceOf(world.worker), await world.deviceOf(world.supervisor)];
-  const stations = world.content().stations.map(row => ({ ...row, offset_ft: -0.5, direction: 'NE' as const, note: 'Núñez <b>&' }));
+  const stations = world
+    .content()
+    .stations.map(row => ({ ...row, offset_ft: -0.5, direction: 'NE' as const, note: 'Núñez <b>&' }));
   const corrected = await phone.submitNew(world.content({ notes: 'corrected', stations }));
   const rejected = await phone.submitNew(world.content({ notes: 'rejected' }));
   const deleted = await phone.draft(world.content({ notes: 'deleted' }));

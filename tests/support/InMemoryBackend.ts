@@ -11,7 +11,7 @@ export interface Exchange {
   method: string;
   path: string;
   /** The request's JSON, decompressed. */
-  body: any;
+  body: ReturnType<typeof JSON.parse>;
   config: InternalAxiosRequestConfig;
 }
 export interface Answer {

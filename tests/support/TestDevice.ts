@@ -54,7 +54,10 @@ export class TestDevice {
       const connection = await openDatabase(name);
       return {
         close: () => connection.close(),
-        run: async (sql, params) => (this.beforeStatement?.(sql), connection.run(sql, params)),
+        run: async (sql, params) => {
+          this.beforeStatement?.(sql);
+          return connection.run(sql, params);
+        },
       };
     };
     this.platform = platform;

@@ -106,7 +106,7 @@ describe('a full disk', () => {
 
   test('while a reply is being stored keeps the work queued', async () => {
     const logs = await queue(1);
-    phone.interference = (_, pass) => (fillDisk(), pass());
+    phone.interference = (_, pass) => pass().finally(fillDisk);
     await phone.sync();
     phone.beforeStatement = phone.interference = null;
     expect(await phone.pendingCount()).toBe(1);
@@ -180,7 +180,7 @@ describe('a disabled user', () => {
   let logs: { id: string }[];
   const reported = async () =>
     (await world.asAdmin('GET', '/devices')).devices.filter(
-      (device: any) => device.user_id === world.worker.id && device.name === 'Node',
+      (device: { user_id: string; name: string }) => device.user_id === world.worker.id && device.name === 'Node',
     );
 
   beforeEach(async () => {
