@@ -92,9 +92,7 @@ export class HttpBackendApi implements BackendApi {
   }
 
   private async send(request: AxiosRequestConfig, endsSession: number[]): Promise<unknown> {
-    if (this.closed) {
-      throw new SessionEndedError('You are signed out.');
-    }
+    this.requireOpen();
     const usedToken = this.session.tokens().access_token;
     try {
       return await this.link.send(request).catch(async (error: unknown) => {
@@ -102,14 +100,23 @@ export class HttpBackendApi implements BackendApi {
           throw error;
         }
         await this.replaceToken(usedToken);
+        this.requireOpen();
         return this.link.send(request);
       });
     } catch (error) {
+      // Cut off by a sign-out, which is no fault of the server's.
+      this.requireOpen();
       if (hasStatus(error, ...endsSession)) {
         await this.session.ended();
         throw new SessionEndedError('Access not authorized');
       }
       throw error;
+    }
+  }
+
+  private requireOpen(): void {
+    if (this.closed) {
+      throw new SessionEndedError('You are signed out.');
     }
   }
 

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 import { acceptInviteSchema, setupSchema, signInSchema } from '../../../domain/accountWire';
 import { explain } from '../../../domain/explain';
@@ -33,6 +34,8 @@ export class AccessControl<Scope> {
   private readonly listeners = new Set<() => void>();
   private starting: Promise<void> | null = null;
   private active: { session: StoredSession; stop: Unsubscribe } | null = null;
+  /** The stored session and the active one change together, or a late write could undo a sign-out. */
+  private readonly turn = new Mutex();
   private deviceId = '';
   private address = '';
   private readonly retryKey: RetryKey;
@@ -97,8 +100,10 @@ export class AccessControl<Scope> {
 
   async signOut(): Promise<void> {
     const session = this.active?.session;
-    await this.platform.vault.clear();
-    this.leave(false);
+    await this.turn.runExclusive(async () => {
+      await this.platform.vault.clear();
+      this.leave(false);
+    });
     if (session) {
       // Offline, the server cannot be told; the tokens are gone from here all the same.
       this.door.leave(this.serverUrl(), session.access_token).catch(() => undefined);
@@ -154,8 +159,10 @@ export class AccessControl<Scope> {
     await this.remember(url);
     const { server_id, access_token, refresh_token } = session;
     const stored: StoredSession = { server_id, user_id: session.user.id, access_token, refresh_token };
-    await this.platform.vault.write(JSON.stringify(stored));
-    await this.activate(stored);
+    await this.turn.runExclusive(async () => {
+      await this.platform.vault.write(JSON.stringify(stored));
+      await this.activate(stored);
+    });
   }
 
   private async remember(url: string): Promise<void> {
@@ -168,22 +175,21 @@ export class AccessControl<Scope> {
     const active = { session, stop: (): void => undefined };
     this.active = active;
     // A late reply for a session that has been left must change nothing.
+    const whileActive = (change: () => Promise<void>): Promise<void> =>
+      this.turn.runExclusive(() => (this.active === active ? change() : undefined));
     const keeper: SessionKeeper = {
       tokens: () => active.session,
-      renewed: async ({ access_token, refresh_token }) => {
+      renewed: ({ access_token, refresh_token }) => {
         active.session = { ...active.session, access_token, refresh_token };
-        if (this.active === active) {
-          // The stored refresh token is still good, so a failed write loses nothing.
-          await this.platform.vault.write(JSON.stringify(active.session)).catch(() => undefined);
-        }
+        // The stored refresh token is still good, so a failed write loses nothing.
+        return whileActive(() => this.platform.vault.write(JSON.stringify(active.session)).catch(() => undefined));
       },
-      ended: async () => {
-        if (this.active === active) {
+      ended: () =>
+        whileActive(async () => {
           // If this fails, the next start meets the same refusal.
           await this.platform.vault.clear().catch(() => undefined);
           this.leave(true);
-        }
-      },
+        }),
     };
     const { services, stop } = await this.openWorkspace(session, keeper, () => this.serverUrl());
     active.stop = stop;

@@ -1,9 +1,10 @@
 import { readFileSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { emptySchema } from '../../../domain/accountWire';
+import type { Services } from '../../../infrastructure/Services';
 import { BACKEND } from '../../../infrastructure/tokens';
 import { readServerAddress } from '../domain/serverAddress';
-import { faults, PASSWORD, World, type TestDevice } from '../../../../tests/support';
+import { faults, PASSWORD, World, type Answer, type TestDevice } from '../../../../tests/support';
 
 let world: World;
 let phone: TestDevice;
@@ -72,6 +73,53 @@ test('a refresh that ends after a sign-out does not sign the user back in', asyn
   });
   await phone.sync();
   expect((await phone.restart()).phase).toBe('signed-out');
+});
+
+test('a refresh that ends while the keychain is being cleared does not sign the user back in', async () => {
+  const { vault } = phone.platform;
+  let refreshed = (): void => undefined;
+  const slow = { ...vault, clear: () => vault.clear().then(() => new Promise<void>(done => (refreshed = done))) };
+  phone = await (await world.newDevice({ vault: slow })).signIn(world.worker);
+  world.time += YEAR;
+  let signingOut;
+  phone.interference = faults.only('/auth/refresh', async (_, pass) => {
+    signingOut = phone.access.signOut();
+    const answer = await pass();
+    setImmediate(() => refreshed());
+    return answer;
+  });
+  await phone.sync();
+  await signingOut;
+  expect((await phone.restart()).phase).toBe('signed-out');
+});
+
+test('two sign-ins at once leave nothing running after the sign-out', async () => {
+  const fresh = await world.newDevice();
+  const opened: Services[] = [];
+  fresh.access.subscribe(() => {
+    const state = fresh.access.state();
+    opened.push(...(state.phase === 'signed-in' ? [state.services] : []));
+  });
+  let answer: Promise<Answer> | undefined;
+  fresh.interference = (_, pass) => (answer ??= pass());
+  await Promise.all([fresh.enter(world.worker), fresh.enter(world.worker)]);
+  fresh.interference = null;
+  await fresh.access.signOut();
+  expect(opened).toHaveLength(2);
+  for (const services of opened) {
+    await expect(services.get(BACKEND).pull({}, 0)).rejects.toThrow('You are signed out.');
+  }
+});
+
+test('a sign-out in the middle of a send counts as no failure', async () => {
+  await phone.draft(world.content());
+  phone.interference = faults.only('/sync/push', async (exchange, pass) => {
+    await phone.access.signOut();
+    return faults.unreachable(exchange, pass);
+  });
+  await phone.sync();
+  await phone.enter(world.worker);
+  expect(await phone.items()).toMatchObject([{ state: 'pending', attempts: 0, last_error: null }]);
 });
 
 test('a keychain that fails once signs nobody out and loses nothing', async () => {
