@@ -37,7 +37,7 @@ test.each<[string, RegExp, () => unknown]>([
   ['a PDF that nobody makes', /PDF/, () => jest.spyOn(Outbox.prototype, 'queuePdf').mockResolvedValue()],
   [
     'a failed push that is taken for a success',
-    /^lost: /,
+    /^lost: |^a device holding other logs/,
     () =>
       jest.spyOn(HttpBackendApi.prototype, 'push').mockImplementation(function (
         this: HttpBackendApi,

@@ -6,6 +6,9 @@ import type { Clock, IdSource } from '../ports/platform';
 import type { Notice, NoticeText } from './notice';
 import { newItem, writesOf, type ItemBase, type QueuedWrite, type SyncItem } from './syncItem';
 
+/** No log on the server has it, so a write based on it gets 409. */
+export const STALE_REVISION = 0;
+
 export function upsertOf(log: BoreLog): QueuedWrite {
   const { client_key, copy_of } = log;
   return { op: 'upsert', payload: { ...contentOf(log), client_key, copy_of, stations: packStations(log.stations) } };
@@ -13,7 +16,7 @@ export function upsertOf(log: BoreLog): QueuedWrite {
 
 /** Whether someone looking at one would see the other, though this device's own syncs raised its revision. */
 export function looksTheSame(a: BoreLog, b: BoreLog): boolean {
-  return a.status === b.status && a.version === b.version && sameContent(a, b);
+  return a.status === b.status && a.version === b.version && a.reject_reason === b.reject_reason && sameContent(a, b);
 }
 
 /** Puts writes in the queue, each with the base that the server will judge it by. */
@@ -51,8 +54,10 @@ export class Outbox {
     if (previous) {
       return { version: seen.version, revision: null, after: previous.id };
     }
-    const base = held.confirmed && looksTheSame(held.confirmed, seen) ? held.confirmed : seen;
-    return { version: base.version, revision: base.revision, after: null };
+    const { confirmed = seen } = held;
+    // Not the revision that was seen, which a restored server may since have given to other content.
+    const revision = looksTheSame(confirmed, seen) ? confirmed.revision : STALE_REVISION;
+    return { version: seen.version, revision, after: null };
   }
 
   /** Stores `result` as the working copy and queues the write that leads to it. */

@@ -7,7 +7,7 @@ import { upsertOf, type Outbox } from '../../../domain/queue/Outbox';
 import { replaceRefused } from '../../../domain/queue/replaceRefused';
 import { writesOf } from '../../../domain/queue/syncItem';
 import { parseOrRefuse } from '../../../domain/refusal';
-import { followDraft, type OpenDraft } from './followDraft';
+import { followDraft, isOvertaken, type OpenDraft } from './followDraft';
 
 /** Saves what an author has typed, valid or not, together with its queue item. */
 export class SaveDraft {
@@ -35,9 +35,10 @@ export class SaveDraft {
     return draft;
   }
 
-  private async edit(ledger: LogLedger, { held, seen }: OpenDraft, content: LogContent): Promise<BoreLog> {
-    // It was submitted or deleted while this editor stayed open. The typing is kept all the same.
-    if (!isEditable((held.working ?? seen).status) || (held.working && !held.shown)) {
+  private async edit(ledger: LogLedger, open: OpenDraft, content: LogContent): Promise<BoreLog> {
+    const { held, seen } = open;
+    // It was changed, submitted or deleted while this editor stayed open. The typing is kept all the same.
+    if (!isEditable(seen.status) || isOvertaken(open)) {
       const copy = await this.create(ledger, content, seen.id);
       await ledger.addNotice(this.outbox.notice(seen.id, EDIT_LOST, null, copy.id));
       return copy;

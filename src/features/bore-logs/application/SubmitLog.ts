@@ -5,8 +5,8 @@ import type { LogStore } from '../../../domain/ports/logStore';
 import { upsertOf, type Outbox } from '../../../domain/queue/Outbox';
 import { replaceRefused } from '../../../domain/queue/replaceRefused';
 import type { StatusPayload } from '../../../domain/queue/syncItem';
-import { parseOrRefuse } from '../../../domain/refusal';
-import { followDraft } from './followDraft';
+import { conflict, parseOrRefuse } from '../../../domain/refusal';
+import { followDraft, isOvertaken } from './followDraft';
 
 export type SubmitOptions = Pick<StatusPayload, 'signature' | 'confirm_overage'>;
 
@@ -20,6 +20,9 @@ export class SubmitLog {
   run(saved: BoreLog, options: SubmitOptions = {}): Promise<BoreLog> {
     return this.store.write(async ledger => {
       const open = await followDraft(ledger, saved);
+      if (isOvertaken(open)) {
+        throw conflict(saved);
+      }
       const { seen } = open;
       let { held } = open;
       const payload: StatusPayload = { action: 'submit', ...options };

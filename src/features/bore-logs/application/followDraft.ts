@@ -23,3 +23,8 @@ export async function followDraft(ledger: LogLedger, seen: BoreLog): Promise<Ope
     ? { held: copy, seen: copy.shown }
     : { held, seen };
 }
+
+/** Whether this device has unsent work on the log that the editor is not showing. No server would catch that. */
+export function isOvertaken({ held, seen }: OpenDraft): boolean {
+  return held.working !== undefined && held.shown !== seen;
+}

@@ -78,7 +78,8 @@ export class UploadPdfs {
   }
 
   private async settleFailure(ledger: SyncLedger, item: PdfItem, error: unknown): Promise<void> {
-    if (!(error instanceof Refusal && [404, 413, 422].includes(error.status))) {
+    // A 413 backs off like any failure. Dropped, the PDF would be owed again, and asked for, at every sync.
+    if (!(error instanceof Refusal && [404, 422].includes(error.status))) {
       return advance(ledger, await reread(ledger, [item]), setbackFrom(error, this.context));
     }
     // This device may never deliver it. The server still knows that it is owed, and will ask another.

@@ -1,12 +1,15 @@
-import { isEditable, type BoreLog } from '../../../domain/boreLog';
+import isEqual from 'fast-deep-equal';
+import { isEditable, lastEvent, type BoreLog } from '../../../domain/boreLog';
 import { contentOf, sameContent } from '../../../domain/logContent';
-import { looksTheSame, upsertOf, type Outbox } from '../../../domain/queue/Outbox';
-import { isFieldWork, writesOf, type StatusPayload } from '../../../domain/queue/syncItem';
+import { looksTheSame, STALE_REVISION, upsertOf, type Outbox } from '../../../domain/queue/Outbox';
+import { isFieldWork, writesOf, type StatusPayload, type SyncItem } from '../../../domain/queue/syncItem';
 import { findProblems } from '../../../domain/validation';
 import { listChanges, notApplied, NOTICES, typedIn } from '../domain/noticeTexts';
 import { byLog } from '../domain/planBatch';
 import { Rescue } from './Rescue';
 import type { SyncLedger } from './SyncLedger';
+
+const RESTORED = 'The server was restored from a backup.';
 
 /** The submit that sends a log back to review, unless its author was still working on it. */
 function resubmission(log: BoreLog): StatusPayload | undefined {
@@ -26,6 +29,18 @@ function descendsFrom(server: BoreLog, ours: BoreLog): boolean {
   );
 }
 
+/** Whether the log's content is that of one of these edits, which the server took without the device hearing. */
+function isAmongEdits(log: BoreLog, writes: readonly SyncItem[]): boolean {
+  const { payload } = upsertOf(log);
+  return writes.some(item => isEqual(item.payload, payload));
+}
+
+/** Whether one has a rejection that the other never had. */
+function isRejectedApart(log: BoreLog, other: BoreLog): boolean {
+  const rejection = lastEvent(log, 'reject');
+  return rejection !== undefined && !other.events.some(event => isEqual(event, rejection));
+}
+
 /** Squares one log, as this device had it confirmed `before`, with what the server has now. */
 async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: BoreLog): Promise<void> {
   const { confirmed: server, working, shown, items } = await ledger.hold(before.id);
@@ -36,10 +51,10 @@ async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: BoreLog): 
   const intact = server !== undefined && (looksTheSame(server, before) || descendsFrom(server, before));
 
   if (intact || before.author_id !== (await ledger.actorOn(null)).id || (working && !shown)) {
-    // Revisions start over with a restore, so a base holds only where the log is the one that was seen. 0 is stale.
+    // Revisions start over with a restore, so a base holds only where the log is the one that was seen.
     if (head) {
       const holds = server && looksTheSame(server, before) && head.revision === before.revision;
-      await ledger.updateItems([head.id], { revision: holds ? server.revision : 0 });
+      await ledger.updateItems([head.id], { revision: holds ? server.revision : STALE_REVISION });
     }
     return;
   }
@@ -48,16 +63,29 @@ async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: BoreLog): 
   await ledger.releaseWorking([before.id]);
   const decisions = writes.filter(item => !isFieldWork(item));
   if (decisions[0]) {
-    await rescue.tell(ours, notApplied(decisions[0], 'The server was restored from a backup.'), typedIn(decisions));
+    await rescue.tell(ours, notApplied(decisions[0], RESTORED), typedIn(decisions));
   }
   const submit = resubmission(ours);
   if (!server) {
     return rescue.sendAnew(ours, ours.id, submit);
   }
-  if (isEditable(server.status) && (server.updated_at < before.updated_at || sameContent(server, before))) {
+  // As when it was edited during the recheck, while the server's older log was on the screen.
+  const builtOnServers = head?.revision === server.revision && head.revision !== before.revision;
+  if (builtOnServers && !sameContent(server, before) && !isAmongEdits(before, writes)) {
+    await rescue.keepAsCopy(before, NOTICES.editLostInRestore);
+  }
+  // Only the server's own times are compared: a queued write carries the device's.
+  const isBehind =
+    server.updated_at < before.updated_at ||
+    sameContent(server, before) ||
+    sameContent(server, ours) ||
+    builtOnServers ||
+    isAmongEdits(server, writes);
+  if (isEditable(server.status) && isBehind) {
     const edited = { ...server, ...contentOf(ours) };
     await outbox.queue(ledger, await ledger.hold(ours.id), server, upsertOf(edited), edited);
-    if (submit && server.updated_at < ours.updated_at) {
+    const queuedSubmit = writes.find(item => item.op === 'status_change' && isFieldWork(item));
+    if (submit && !isRejectedApart(server, ours)) {
       await outbox.queue(
         ledger,
         await ledger.hold(ours.id),
@@ -65,9 +93,13 @@ async function recheckLog(ledger: SyncLedger, outbox: Outbox, before: BoreLog): 
         { op: 'status_change', payload: submit },
         await rescue.submitted(edited, submit),
       );
+    } else if (queuedSubmit) {
+      await rescue.tell(ours, notApplied(queuedSubmit, `${RESTORED} Open the log to see how it stands now.`));
     }
   } else if (!sameContent(server, ours)) {
-    await (ours.version > server.version
+    // After a rejection its author may have worked on it, and a notice could not hold all of that.
+    const onlyCorrected = ours.version > server.version && !isRejectedApart(ours, server);
+    await (onlyCorrected
       ? rescue.tell(ours, NOTICES.correctionLostInRestore, listChanges(server, ours).join('\n'))
       : rescue.keepAsCopy(ours, NOTICES.editLostInRestore));
   }

@@ -1,5 +1,5 @@
 import { v5 as uuidFromName } from 'uuid';
-import type { BoreLog } from '../../../domain/boreLog';
+import { isEditable, type BoreLog } from '../../../domain/boreLog';
 import { contentOf } from '../../../domain/logContent';
 import { startDraft } from '../../../domain/logChanges';
 import type { LogLedger } from '../../../domain/ports/logStore';
@@ -20,7 +20,8 @@ const WHY_NOT: Record<number, string> = {
 /** The submit that still stands at the end of a log's queued field work. */
 function queuedSubmit(writes: readonly SyncItem[]): StatusPayload | undefined {
   const last = writes.filter(isFieldWork).pop();
-  return last?.op === 'status_change' ? last.payload : undefined;
+  // Any overage was confirmed with the submit, or with a correction since.
+  return last?.op === 'status_change' ? { ...last.payload, confirm_overage: true } : undefined;
 }
 
 /** Derived rather than random, so that two devices rescuing one deleted draft make one log. */
@@ -55,7 +56,8 @@ export async function settleSetback(
     return advance(ledger, [head], { type: 'fail', error: message, now });
   }
 
-  if (status === 422 && isFieldWork(head)) {
+  // A log that has moved on cannot be opened to be fixed, so its refusal is settled below, as a conflict.
+  if (status === 422 && isFieldWork(head) && isEditable(confirmed?.status ?? 'draft')) {
     await advance(ledger, [head], { type: 'refuse', error: message, fields: error?.fields ?? {}, now });
     await dropDecisions(`The log itself was refused: ${message}`);
     // Whatever waited behind a dropped decision now follows the write before it.

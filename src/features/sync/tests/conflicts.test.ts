@@ -1,4 +1,6 @@
+import { CorrectLog } from '../../bore-logs/application/CorrectLog';
 import { SaveDraft } from '../../bore-logs/application/SaveDraft';
+import { SubmitLog } from '../../bore-logs/application/SubmitLog';
 import { faults, World, type TestDevice } from '../../../../tests/support';
 
 let world: World;
@@ -110,6 +112,57 @@ describe('an author with two devices', () => {
     ]);
     expect(await phone.logs()).toEqual(await world.serverLogs());
   });
+
+  test('a submit of a log that the other device has had approved meanwhile does not wait for ever', async () => {
+    const { id, tablet } = await sharedDraft();
+    for (const device of [phone, tablet]) {
+      await device.edit(id, { drilled_ft: 410 });
+      await device.submit(id);
+    }
+    await tablet.sync();
+    const office = await world.deviceOf(world.supervisor);
+    await office.approve(id);
+    await office.sync();
+    await phone.sync();
+    expect(await phone.pendingCount()).toBe(0);
+    expect(await phone.logs()).toMatchObject([{ id, status: 'approved' }]);
+  });
+
+  test('a deleted draft that its supervisor went on to correct moves, and holds up no other log', async () => {
+    const office = await world.deviceOf(world.supervisor);
+    const { id } = await office.draft(world.content());
+    await office.sync();
+    const truck = await world.deviceOf(world.supervisor);
+    await truck.delete(id);
+    await truck.sync();
+    const seen = await office.submit(id);
+    const corrected = { ...seen, installed_ft: 600 };
+    await office.get(CorrectLog).run(seen, { corrected, reason: 'Slack loops', confirm_overage: true });
+    await office.sync();
+    expect([office.problem(), await office.pendingCount()]).toEqual([null, 0]);
+    expect(await world.serverLogs()).toMatchObject([{ status: 'submitted', installed_ft: 600 }]);
+  });
+});
+
+describe('an editor left open under another on the same log', () => {
+  test('overwrites none of the other’s unsent typing, by a save or by Submit', async () => {
+    const left = await phone.draft(world.content());
+    await phone.edit(left.id, { notes: 'typed above' });
+    await expect(phone.get(SubmitLog).run(left)).rejects.toThrow(/changed somewhere else/);
+    await phone.get(SaveDraft).run(left, { ...left, drilled_ft: 410 });
+    await phone.sync();
+    expect(await world.serverLogs()).toMatchObject([
+      { id: left.id, notes: 'typed above' },
+      { copy_of: left.id, drilled_ft: 410 },
+    ]);
+  });
+
+  test('cannot submit a draft that the other has deleted', async () => {
+    const { id } = await sharedDraft();
+    const left = await phone.shown(id);
+    await phone.delete(id);
+    await expect(phone.get(SubmitLog).run(left)).rejects.toThrow(/changed somewhere else/);
+  });
 });
 
 describe('reviewers', () => {
@@ -200,6 +253,23 @@ describe('PDFs', () => {
     await office.retryNow();
     expect((await world.onServer()).pdfs.map(pdf => pdf.generated_by)).toEqual([second.id, second.id]);
     expect(await office.pendingCount()).toBe(0);
+  });
+
+  test('one that a proxy finds too large backs off, rather than coming back with a notice at every sync', async () => {
+    const { id, office } = await underReview();
+    office.interference = faults.only('/pdfs', faults.stranger(413, ''));
+    await office.approve(id);
+    await office.sync();
+    world.time += 10 * 60_000 + 1;
+    await office.sync();
+    await office.sync();
+    expect(await office.notices()).toEqual([]);
+    expect(await office.items()).toMatchObject([
+      { op: 'pdf', attempts: 2, last_error: expect.stringMatching(/large/) },
+    ]);
+    office.interference = null;
+    await office.retryNow();
+    expect((await world.onServer()).pdfs).toHaveLength(1);
   });
 
   test('none is made in the background', async () => {

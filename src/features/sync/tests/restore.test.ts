@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { backUp } from '../../../../server/cli/backup/backUp';
 import { restore } from '../../../../server/cli/backup/restore';
 import { faults, World, type TestDevice } from '../../../../tests/support';
+import { DecideLog } from '../../review/application/DecideLog';
 
 let world: World;
 let phone: TestDevice;
@@ -186,5 +187,158 @@ test('a recheck that is cut off keeps the user’s logs on the screen, and resum
   await phone.restart();
   await syncAll();
   expect(await world.serverLogs()).toHaveLength(4);
+  await expectAllAgree();
+});
+
+test('a log that one device submitted is submitted again, though the other sent it back first as a draft', async () => {
+  const tablet = await world.deviceOf(world.worker);
+  await takeBackup();
+  const { id } = await phone.draft(world.content());
+  await phone.sync();
+  await tablet.sync();
+  await phone.submit(id);
+  await phone.sync();
+
+  await restoreBackup();
+  world.time += 1000;
+  await tablet.sync();
+  await syncAll();
+  expect(await world.serverLogs()).toMatchObject([{ id, status: 'submitted' }]);
+  await expectAllAgree();
+});
+
+test('a queued submit outlives a restore, whatever the device’s clock says', async () => {
+  const slow = await world.deviceOf(world.worker, { clock: { now: () => world.time - 3_600_000 } });
+  const { id } = await slow.draft(world.content({ notes: 'old' }));
+  await slow.sync();
+  await takeBackup();
+  world.time += 1000;
+  await slow.edit(id, { notes: 'new' });
+  await slow.sync();
+  await slow.submit(id);
+
+  await restoreBackup();
+  await slow.sync();
+  expect(await world.serverLogs()).toMatchObject([{ id, notes: 'new', status: 'submitted' }]);
+});
+
+test.each(['unanswered', 'edited again'])(
+  'work queued behind an unanswered edit that the backup holds goes on (%s)',
+  async notes => {
+    const { id } = await phone.draft(world.content());
+    await phone.sync();
+    world.time += 1000;
+    await phone.edit(id, { notes: 'unanswered' });
+    phone.interference = faults.loseReply;
+    await phone.sync();
+    phone.interference = null;
+    await takeBackup();
+    await phone.edit(id, { notes });
+    await phone.submit(id);
+
+    await restoreBackup();
+    await phone.retryNow();
+    expect(await world.serverLogs()).toMatchObject([{ id, notes, status: 'submitted' }]);
+  },
+);
+
+test('a rejection made after the restore is not undone by a device that never saw it', async () => {
+  const { id } = await phone.submitNew(world.content());
+  await syncAll();
+  await takeBackup();
+  await office.decide(id, { action: 'reject', reason: 'Too shallow' });
+  await office.sync();
+  await phone.sync();
+  await phone.submit(id);
+
+  await restoreBackup();
+  world.time += 1000;
+  await office.sync();
+  await office.decide(id, { action: 'reject', reason: 'Wrong street' });
+  await office.sync();
+  await phone.sync();
+  expect(await world.serverLogs()).toMatchObject([{ status: 'rejected', reject_reason: 'Wrong street' }]);
+  expect(await phone.notices()).toMatchObject([{ title: 'Your submission did not go through' }]);
+});
+
+test.each([true, false])('a fix to a corrected and rejected log is kept as a copy (synced: %s)', async synced => {
+  const { id } = await phone.submitNew(world.content());
+  await syncAll();
+  await takeBackup();
+  await office.correct(id, { drilled_ft: 420 });
+  await office.decide(id, { action: 'reject', reason: 'Too shallow' });
+  await office.sync();
+  await phone.sync();
+  await phone.edit(id, { notes: 'fixed' });
+  if (synced) {
+    await phone.sync();
+  }
+
+  await restoreBackup();
+  await syncAll();
+  expect(await world.serverLogs()).toMatchObject([{ id }, { copy_of: id, notes: 'fixed', drilled_ft: 420 }]);
+});
+
+test('an edit to the older draft that a half-finished recheck shows does not cost the newer one', async () => {
+  const { id } = await phone.draft(world.content({ notes: 'old' }));
+  await phone.draft(world.content());
+  await phone.sync();
+  await takeBackup();
+  world.time += 1000;
+  await phone.edit(id, { notes: 'a morning’s work' });
+  await phone.sync();
+
+  await restoreBackup();
+  let pages = 0;
+  phone.interference = (exchange, pass) => {
+    exchange.config.params.limit = 1;
+    return ++pages > 1 ? faults.timeOut(exchange, pass) : pass();
+  };
+  await phone.sync();
+  expect(await phone.edit(id, { drilled_ft: 410 })).toMatchObject({ notes: 'old' });
+  phone.interference = null;
+  await syncAll();
+  expect(await world.serverLogs()).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ id, drilled_ft: 410 }),
+      expect.objectContaining({ copy_of: id, notes: 'a morning’s work' }),
+    ]),
+  );
+});
+
+test('an approval of a log that was on the screen before the restore is not taken for the one after it', async () => {
+  const { id } = await phone.submitNew(world.content());
+  await syncAll();
+  await takeBackup();
+  await office.correct(id, { drilled_ft: 420 });
+  await office.sync();
+  const seen = await office.shown(id);
+
+  await restoreBackup();
+  const admin = await world.deviceOf(world.admin);
+  await admin.correct(id, { drilled_ft: 900 });
+  await admin.sync();
+  await office.sync();
+  await office.get(DecideLog).run(seen, { action: 'approve' });
+  await office.sync();
+  expect(await world.serverLogs()).toMatchObject([{ drilled_ft: 900, status: 'submitted' }]);
+});
+
+test('two restores in a row deliver each log once, and a deleted draft that both lack stays away', async () => {
+  await takeBackup();
+  const { id } = await phone.submitNew(world.content());
+  const unwanted = await phone.draft(world.content());
+  await phone.sync();
+  await phone.delete(unwanted.id);
+
+  await restoreBackup();
+  phone.interference = (exchange, pass) =>
+    exchange.body?.writes?.some((write: any) => write.op === 'upsert') ? faults.loseReply(exchange, pass) : pass();
+  await phone.sync();
+  phone.interference = null;
+  await restoreBackup();
+  await phone.retryNow();
+  expect(await world.serverLogs()).toMatchObject([{ id, status: 'submitted' }]);
+  await syncAll();
   await expectAllAgree();
 });

@@ -145,7 +145,7 @@ describe('a changed server address', () => {
     await expectDeliveredOnce(logs);
   });
 
-  test('another server at the same address signs nobody out and gets nothing', async () => {
+  test('another server at the same address signs nobody out and stores nothing', async () => {
     const logs = await queue(1);
     world.elsewhere.set('http://127.0.0.1', other.backend);
     await phone.sync();
@@ -229,6 +229,25 @@ describe('a disabled user', () => {
     await phone.signIn(world.admin);
     expect(await phone.get(HeldWork).list()).toEqual([]);
   });
+});
+
+test('held work that conflicts arrives as a copy, and held work that is refused stays held', async () => {
+  const { id } = await phone.draft(world.content());
+  await phone.sync();
+  const tablet = await world.deviceOf(world.worker);
+  await tablet.edit(id, { notes: 'tablet' });
+  await tablet.sync();
+  await phone.edit(id, { notes: 'phone' });
+  const refused = await phone.submitNew(world.content({ work_order_id: (await world.addOrder('WO-2', [])).id }));
+  await world.setActive(world.worker, false);
+  await phone.sync();
+  await phone.signIn(world.admin);
+  await phone.get(HeldWork).deliver(world.worker.id);
+  expect(await world.serverLogs()).toMatchObject([
+    { id, notes: 'tablet' },
+    { copy_of: id, notes: 'phone', author_id: world.worker.id },
+  ]);
+  expect(await phone.get(HeldWork).list()).toMatchObject([{ logs: [{ log: { id: refused.id } }] }]);
 });
 
 test('a disabled supervisor’s decisions are never delivered for them', async () => {
