@@ -48,7 +48,8 @@ export default defineConfig({
   ],
   css: { postcss: { plugins: [tailwindcss()] } },
   worker: { format: 'es', rolldownOptions },
-  optimizeDeps: { exclude: ['@evolu/sqlite-wasm'] },
+  // Gesture Handler reaches into a .tsx file of Reanimated's, which must be prebundled with the rest.
+  optimizeDeps: { exclude: ['@evolu/sqlite-wasm'], extensions: ['.tsx'] },
   build: {
     rolldownOptions,
     outDir: '../dist/web',
