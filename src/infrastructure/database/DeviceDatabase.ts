@@ -6,6 +6,12 @@ import { topicWrittenBy, type Topic } from './topics';
 
 export type Queries = SqliteRemoteDatabase;
 
+/**
+ * A page outside the cache is decrypted at every read, which makes a sum five times slower. This holds the production
+ * index of 200,000 logs, and fills only as pages are read. A phone's default of 2 MB holds that of 12,000.
+ */
+const PAGE_CACHE_KB = 40_000;
+
 /** One user's encrypted database. Reads and transactions take turns, so none joins another's rollback. */
 export class DeviceDatabase {
   private readonly turn = new Mutex();
@@ -28,6 +34,7 @@ export class DeviceDatabase {
   static async open(connection: SqlConnection): Promise<DeviceDatabase> {
     const database = new DeviceDatabase(connection);
     try {
+      await connection.run(`pragma cache_size = -${PAGE_CACHE_KB}`, []);
       await database.write(migrate);
     } catch (error) {
       await connection.close();

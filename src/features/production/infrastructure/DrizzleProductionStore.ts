@@ -1,4 +1,5 @@
-import { and, between, count, countDistinct, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, count, countDistinct, desc, eq, min, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Day } from '../../../domain/days';
 import type { CorrectionPayload } from '../../../domain/queue/syncItem';
 import type { Roster } from '../../../domain/Roster';
 import { isAmong } from '../../../infrastructure/database/bulk';
@@ -16,8 +17,6 @@ import { logsOf, type LogTable } from './logConditions';
 
 type GroupColumn = 'author_id' | 'approver_id' | 'work_order_id' | 'log_date';
 
-const DAYS_NEVER_SLICED = 31;
-
 const orZero = (value: SQLWrapper): SQL<number> => sql<number>`coalesce(${value}, 0)`;
 const keyOf = (column: SQLWrapper): SQL<string> => sql<string>`coalesce(${column}, '')`;
 
@@ -32,7 +31,7 @@ function sums(logs: LogTable): Record<keyof Tally, SQL<number>> {
 class DrizzleProductionLedger implements ProductionLedger {
   constructor(
     private readonly queries: Queries,
-    private readonly logsInSlice: number,
+    private readonly daysInSlice: number,
   ) {}
 
   roster(): Promise<Roster> {
@@ -97,22 +96,23 @@ class DrizzleProductionLedger implements ProductionLedger {
     return [...merged.values()];
   }
 
-  /** SQLite groups by sorting in memory. A long range is cut up, so that the sort stays small however many logs it has. */
+  /** SQLite groups by sorting in memory. A long range is cut up, so that the sort stays small however long it is. */
   private async slicesOf({ from, to }: DayRange): Promise<DayRange[]> {
-    if (lengthInDays({ from, to }) <= DAYS_NEVER_SLICED) {
+    const first = lengthInDays({ from, to }) > this.daysInSlice && (await this.firstApprovedDay({ from, to }));
+    if (!first || lengthInDays({ from: first, to }) <= this.daysInSlice) {
       return [{ from, to }];
     }
-    const edge = await this.queries
-      .select({ day: confirmedLogs.log_date })
+    const next = daysAfter(first, this.daysInSlice);
+    return [{ from, to: daysAfter(next, -1) }, ...(await this.slicesOf({ from: next, to }))];
+  }
+
+  private async firstApprovedDay({ from, to }: DayRange): Promise<Day | null> {
+    const first = await this.queries
+      .select({ day: min(confirmedLogs.log_date) })
       .from(confirmedLogs)
       .where(and(eq(confirmedLogs.status, 'approved'), between(confirmedLogs.log_date, from, to)))
-      .orderBy(confirmedLogs.log_date)
-      .limit(1)
-      .offset(this.logsInSlice)
       .get();
-    return edge?.day && edge.day < to
-      ? [{ from, to: edge.day }, ...(await this.slicesOf({ from: daysAfter(edge.day, 1), to }))]
-      : [{ from, to }];
+    return first?.day ?? null;
   }
 
   private async correctionsOf(ids: string[], queuedToo: boolean): Promise<Map<string, ReportedLog['corrections']>> {
@@ -141,10 +141,10 @@ class DrizzleProductionLedger implements ProductionLedger {
 export class DrizzleProductionStore implements ProductionStore {
   constructor(
     private readonly database: DeviceDatabase,
-    private readonly logsInSlice: number = 10_000,
+    private readonly daysInSlice: number = 184,
   ) {}
 
   read<Result>(work: (ledger: ProductionLedger) => Promise<Result>): Promise<Result> {
-    return this.database.read(queries => work(new DrizzleProductionLedger(queries, this.logsInSlice)));
+    return this.database.read(queries => work(new DrizzleProductionLedger(queries, this.daysInSlice)));
   }
 }

@@ -22,7 +22,7 @@ export function sampleLog(id: string, fields: Partial<BoreLog>): BoreLog {
 }
 
 /** A device database with no server behind it. `statements` lists all that it has run. */
-export async function sampleDevice(logsInSlice?: number) {
+export async function sampleDevice(daysInSlice?: number) {
   const connection = openEncryptedFile(':memory:', '');
   const statements: Parameters<typeof connection.run>[] = [];
   const database = await DeviceDatabase.open({
@@ -36,7 +36,7 @@ export async function sampleDevice(logsInSlice?: number) {
     connection,
     statements,
     database,
-    reports: new ProductionReports(new DrizzleProductionStore(database, logsInSlice)),
+    reports: new ProductionReports(new DrizzleProductionStore(database, daysInSlice)),
     confirm: (logs: BoreLog[]) =>
       database.write(queries => new DrizzleLogLedger(queries, ADMIN.id).confirmLogs(logs.map(packLog))),
   };
