@@ -244,6 +244,9 @@ test('a worker has their own week and nobody else’s, and billing has no Produc
   await expect(week).toContainText(/410\.5 ft.*1 approved log.*399 ft awaiting review/);
   await week.click();
   await expect(inFront(phone.page, 'production-log')).toHaveText([/410\.5 ft drilled/]);
+  await phone.goto(`/production/detail?worker=${other.id}`);
+  await expect(inFront(phone.page, 'production-log')).toHaveText([/410\.5 ft drilled/]);
+  await expect(phone.page.getByText('Other Worker')).toHaveCount(0);
 
   const office = await openDevice(crew.billing, { size: 'desk' });
   for (const path of ['/production', '/production/detail']) {

@@ -1,3 +1,4 @@
+import { dayOf } from '../../../domain/days';
 import { safeFileName } from '../../../domain/fileNames';
 import type { DevicePlatform } from '../../../domain/ports/platform';
 import { CSV_MIME_TYPE } from '../../../domain/spreadsheet';
@@ -7,7 +8,7 @@ import type { ProductionView } from '../domain/productionView';
 import { reportSheetHtml } from '../domain/reportSheet';
 import type { Viewer } from '../domain/selection';
 import { logsCsv, summaryCsv } from '../domain/spreadsheets';
-import type { Freshness } from '../domain/wording';
+import type { Freshness } from '../domain/freshness';
 import type { ProductionReports } from './ProductionReports';
 
 export type ExportKind = 'summary' | 'logs' | 'report';
@@ -40,8 +41,9 @@ export class ExportProduction {
     }
     const unsorted = await this.reports.summary(view, viewer.me);
     const summary = { ...unsorted, people: sortPeople(unsorted.people, view) };
+    const now = this.platform.clock.now();
     return kind === 'summary'
-      ? summaryCsv(summary, viewer, freshness)
-      : this.platform.pdf.render(reportSheetHtml(summary, viewer, freshness, this.platform.clock.now()));
+      ? summaryCsv(summary, viewer, freshness, dayOf(now))
+      : this.platform.pdf.render(reportSheetHtml(summary, viewer, freshness, now));
   }
 }

@@ -17,6 +17,7 @@ import { counted } from '../../../domain/plural';
 import { isWaiting, SIDE_LABELS, type SideGroup, type WaitingGroup } from '../domain/logGroups';
 import type { SideTally, Summary } from '../domain/report';
 import { spellBothFootages, spellTally } from '../domain/tally';
+import { spellOverlap } from '../domain/wording';
 import type { ViewControl } from '../hooks/useView';
 
 const LOOKS: Record<Exclude<SideGroup, WaitingGroup> | 'waiting', { glyph: Glyph; ink: Ink }> = {
@@ -51,6 +52,7 @@ function SideRow({ side, onPress }: { side: SideTally; onPress: () => void }): R
 
 export function BesideTotals({ summary, control }: { summary: Summary; control: ViewControl }): ReactElement {
   const { beside, archivedWithin, view } = summary;
+  const note = beside.length === 0 ? 'No logs of these dates are left out.' : spellOverlap(summary);
   return (
     <Card className="grow pb-1 pt-3">
       <AppText role="heading" aria-level={2} variant="overline" className="px-4 pb-1">
@@ -59,9 +61,9 @@ export function BesideTotals({ summary, control }: { summary: Summary; control: 
       {beside.map(side => (
         <SideRow key={side.group} side={side} onPress={() => control.open({ show: side.group })} />
       ))}
-      {beside.length === 0 && (
+      {note && (
         <AppText variant="caption" className="px-4 py-1.5">
-          No logs of these dates are left out.
+          {note}
         </AppText>
       )}
       <View className="px-4">

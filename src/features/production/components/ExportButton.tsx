@@ -4,7 +4,7 @@ import { AppText, Button, DownloadIcon, IconButton, Problem, Share2Icon, Sheet }
 import type { ExportKind } from '../application/ExportProduction';
 import { spellRange } from '../domain/dayRange';
 import type { ProductionView } from '../domain/productionView';
-import type { Freshness } from '../domain/wording';
+import type { Freshness } from '../domain/freshness';
 import { useExport } from '../hooks/useExport';
 import { useFreshness } from '../hooks/useFreshness';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Banner, Button, CloudCheckIcon, CloudOffIcon, Icon } from '../../../components';
 import { spellMoment } from '../../../domain/days';
 import { useIsOnline } from '../../../infrastructure/react/useDeviceState';
-import { spellFreshness, spellIncomplete } from '../domain/wording';
+import { spellFreshness, spellIncomplete } from '../domain/freshness';
 import { useFreshness } from '../hooks/useFreshness';
 import type { ViewControl } from '../hooks/useView';
 

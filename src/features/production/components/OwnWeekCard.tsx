@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { AppText, Unloaded } from '../../../components';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator } from '../../../infrastructure/react/routes';
-import { useFirstSyncDone } from '../../../infrastructure/react/useDeviceState';
 import { spellRange } from '../domain/dayRange';
+import { spellIncomplete } from '../domain/freshness';
 import { thisWeek, viewParams } from '../domain/productionView';
 import { spellCounted, spellNotCountedYet } from '../domain/wording';
+import { useFreshness } from '../hooks/useFreshness';
 import { useSummary } from '../hooks/useSummary';
 import { useToday } from '../hooks/useToday';
 import { TotalsCard } from './TotalsCard';
@@ -14,7 +15,7 @@ import { TotalsCard } from './TotalsCard';
 export function OwnWeekCard(): ReactElement | null {
   const { me } = useSignedIn();
   const navigator = useNavigator();
-  const complete = useFirstSyncDone();
+  const freshness = useFreshness();
   const view = { ...thisWeek(useToday()), worker: me.id };
   const query = useSummary(view);
   if (!query.data) {
@@ -31,9 +32,9 @@ export function OwnWeekCard(): ReactElement | null {
       <AppText variant="caption" tabular>
         {[`From ${spellCounted(total.logs, view)}.`, spellNotCountedYet(query.data)].filter(Boolean).join(' ')}
       </AppText>
-      {!complete && (
+      {freshness?.complete === false && (
         <AppText variant="caption" ink="warning">
-          The first sync has not finished, so logs may be missing.
+          {spellIncomplete(freshness)}
         </AppText>
       )}
     </TotalsCard>

@@ -18,7 +18,9 @@ export function SummaryBody({ summary, control }: { summary: Summary; control: V
   const totals = (
     <TotalsCard testID="production-headline" total={summary.total} onPress={() => open({})}>
       <AppText variant="caption" tabular>
-        {[spellCounted(summary.total.logs, summary.view), spellTrend(summary)].filter(Boolean).join(' · ')}
+        {[spellCounted(summary.total.logs, summary.view), spellTrend(summary, control.today)]
+          .filter(Boolean)
+          .join(' · ')}
       </AppText>
       {!roomy && notYet && (
         <AppText variant="caption" ink="foreground" tabular>

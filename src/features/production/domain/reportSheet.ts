@@ -1,3 +1,4 @@
+import { dayOf } from '../../../domain/days';
 import { band, fact, flowingTable, keptTogether, type Block } from '../../../domain/print/blocks';
 import { caption, drawing, stroke } from '../../../domain/print/drawings';
 import { styled, type Cell, type Column, type Piece } from '../../../domain/print/grid';
@@ -5,6 +6,7 @@ import { pagedDocument, printedMoment } from '../../../domain/print/pagedDocumen
 import { CELL, INK, PAGE } from '../../../domain/print/sheetStyle';
 import { barChart, SERIES, SERIES_LABELS, type Box, type Series } from './barChart';
 import { spellRange } from './dayRange';
+import { spellFreshness, type Freshness } from './freshness';
 import { SIDE_LABELS } from './logGroups';
 import type { FigureColumn, PersonRow } from './people';
 import { FILTER_LABELS } from './productionView';
@@ -12,7 +14,7 @@ import type { Summary } from './report';
 import type { Viewer } from './selection';
 import { spellDifference, spellFootage, spellHundredths } from './tally';
 import type { Timeline } from './timeline';
-import { coverage, FIGURE_COLUMNS, spellFreshness, spellTrend, type Freshness } from './wording';
+import { coverage, FIGURE_COLUMNS, spellOverlap, spellTrend } from './wording';
 
 const CHART = { width: PAGE.width - 2 * CELL.padX, height: 138, legend: 9, fontSize: 7 };
 /** Dark against light, so that the two stay apart on a black-and-white printer. */
@@ -93,16 +95,17 @@ export function reportSheetHtml(summary: Summary, viewer: Viewer, freshness: Fre
     fact('Change in drilled', before ? `${spellDifference(total.change)} ft` : '—', 'figure'),
   ];
   const method = [
+    spellOverlap(summary),
     `Each log counts once, on its log date and at its corrected values, for the person who ${view.by === 'worker' ? 'wrote' : 'approved'} it.`,
     'Days are the dates on which a person has a log. Ft per day is drilled feet over days.',
-    before && `Change: ${spellTrend(summary)}.`,
+    before && `Change: ${spellTrend(summary, dayOf(printedAt))}.`,
   ];
   const synced = styled(freshness.complete ? 'quiet' : 'caution', spellFreshness(freshness, printedMoment));
   return pagedDocument({
     name: `Production by ${view.by}, ${spellRange(view)}`,
     header: {
       left: [styled('title', 'Production'), `By ${view.by} · ${spellRange(view)}`],
-      right: freshness.complete ? '' : [styled('alert', 'INCOMPLETE'), 'First sync unfinished'],
+      right: freshness.complete ? '' : [styled('alert', 'INCOMPLETE'), 'Sync unfinished'],
     },
     footer: `Printed by ${viewer.roster.nameOf(viewer.me.id)}, ${printedMoment(printedAt)}`,
     blocks: [

@@ -1,15 +1,18 @@
+import type { Day } from '../../../domain/days';
 import { fromHundredths } from '../../../domain/feet';
 import { printedMoment } from '../../../domain/print/pagedDocument';
 import type { Roster } from '../../../domain/Roster';
 import { toCsvBytes, type SheetCell } from '../../../domain/spreadsheet';
 import { spellSpan } from '../../../domain/stationing';
+import { spellFreshness, type Freshness } from './freshness';
 import { personLabeller, spellPerson, type Figures } from './people';
 import { FILTER_LABELS } from './productionView';
 import type { ReportedLog, Summary } from './report';
 import type { Viewer } from './selection';
-import { coverage, spellCorrections, spellFreshness, type Freshness } from './wording';
+import { coverage, spellCorrections, spellTrend } from './wording';
 
-export function summaryCsv({ view, people, total }: Summary, viewer: Viewer, freshness: Freshness): Uint8Array {
+export function summaryCsv(summary: Summary, viewer: Viewer, freshness: Freshness, today: Day): Uint8Array {
+  const { view, people, total } = summary;
   const cells = (row: Figures): SheetCell[] => [
     row.logs,
     fromHundredths(row.drilled),
@@ -22,7 +25,9 @@ export function summaryCsv({ view, people, total }: Summary, viewer: Viewer, fre
     view.to,
   ];
   const figures = ['Logs', 'Drilled ft', 'Installed ft', 'Days worked', 'Ft per day', 'Drilled ft before', 'Change ft'];
-  const about = [...coverage(view, viewer), spellFreshness(freshness, printedMoment)].join('; ');
+  const about = [...coverage(view, viewer), spellTrend(summary, today), spellFreshness(freshness, printedMoment)]
+    .filter(Boolean)
+    .join('; ');
   return toCsvBytes(
     [FILTER_LABELS[view.by], ...figures, 'From', 'To', 'Person ID', 'Note'],
     [...people.map(row => [row.name, ...cells(row), row.id, row.note]), ['Total', ...cells(total), null, about]],

@@ -1,4 +1,5 @@
 import { describeChanges, spellChange } from '../../../domain/correctionSummary';
+import type { Day } from '../../../domain/days';
 import type { Role } from '../../../domain/directory';
 import { counted } from '../../../domain/plural';
 import type { Roster } from '../../../domain/Roster';
@@ -9,12 +10,6 @@ import { FILTER_LABELS, FILTERS, type Filter, type ProductionView } from './prod
 import type { ReportedLog, Summary } from './report';
 import { seesCrews, type Viewer } from './selection';
 import { spellDifference, spellFootage, spellHundredths } from './tally';
-
-export interface Freshness {
-  lastSyncedAt: number | null;
-  complete: boolean;
-  remaining: number;
-}
 
 export const FIGURE_COLUMNS: Record<FigureColumn, { heading: string; spell: (row: Figures) => string }> = {
   logs: { heading: 'Logs', spell: row => row.logs.toLocaleString('en-US') },
@@ -36,11 +31,27 @@ export function spellCounted(logs: number, { archived }: Pick<ProductionView, 'a
   return counted(logs, archived ? 'approved or archived log' : 'approved log');
 }
 
-/** "+120 ft (+12%) drilled against Dec 28 – Jan 3". Null when there is no period before. */
-export function spellTrend({ total, before }: Summary): string | null {
+/**
+ * "+120 ft drilled (+12%) against Dec 28 – Jan 3". Null when there is no period before. A period that is not over
+ * gets no percentage, since two days against seven would read as a slump.
+ */
+export function spellTrend({ view, total, before }: Summary, today: Day): string | null {
+  if (!before) {
+    return null;
+  }
+  const change = `${spellDifference(total.change)} ft drilled`;
+  if (view.to >= today) {
+    return `${change} so far, against all of ${spellRange(before)}`;
+  }
   const percent = total.drilledBefore > 0 ? Math.round((100 * total.change) / total.drilledBefore) : 0;
-  const share = percent === 0 ? '' : ` (${spellDifference(percent * 100)}%)`;
-  return before && `${spellDifference(total.change)} ft drilled${share} against ${spellRange(before)}`;
+  return `${change}${percent === 0 ? '' : ` (${spellDifference(percent * 100)}%)`} against ${spellRange(before)}`;
+}
+
+/** Keeps a reader from adding to the totals a log that is in them already. */
+export function spellOverlap({ beside }: Summary): string | null {
+  return beside.some(({ group }) => group === 'correcting' || group === 'changing')
+    ? 'An approved log with a change waiting is still in the totals, at its last synced values. Do not add it again.'
+    : null;
 }
 
 /** What may yet change the totals. A waiting correction has no footage here, since its log may be in them already. */
@@ -52,17 +63,6 @@ export function spellNotCountedYet({ beside }: Summary): string | null {
     return isWaiting(group) ? [`${counted(logs, group === 'correcting' ? 'correction' : 'log')} waiting to sync`] : [];
   });
   return parts.length > 0 ? `Not counted yet: ${parts.join(', ')}.` : null;
-}
-
-export function spellIncomplete({ remaining }: Freshness): string {
-  const toCome = remaining > 0 ? ` About ${counted(remaining, 'log')} still to come.` : '';
-  return `This device has not finished its first sync, so these totals may be too low.${toCome}`;
-}
-
-export function spellFreshness(freshness: Freshness, spellTime: (moment: number) => string): string {
-  return freshness.complete && freshness.lastSyncedAt !== null
-    ? `Last synced ${spellTime(freshness.lastSyncedAt)}`
-    : spellIncomplete(freshness);
 }
 
 export function filterNamer(roster: Roster): (filter: Filter, id: string) => string {

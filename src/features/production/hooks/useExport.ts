@@ -5,7 +5,7 @@ import { useAction, type Action } from '../../../infrastructure/react/useAction'
 import { PLATFORM } from '../../../infrastructure/tokens';
 import { ExportProduction, type ExportKind } from '../application/ExportProduction';
 import type { ProductionView } from '../domain/productionView';
-import type { Freshness } from '../domain/wording';
+import type { Freshness } from '../domain/freshness';
 
 export function useExport(
   kind: ExportKind,

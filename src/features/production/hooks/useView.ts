@@ -3,6 +3,7 @@ import { useSignedIn } from '../../../infrastructure/react/RosterContext';
 import { useNavigator, useParams } from '../../../infrastructure/react/routes';
 import type { DayRange } from '../domain/dayRange';
 import { parseView, viewParams, type ParsedView, type ProductionView, type ViewParams } from '../domain/productionView';
+import { seesCrews } from '../domain/selection';
 import { useToday } from './useToday';
 
 export interface ViewControl extends ParsedView {
@@ -20,9 +21,15 @@ export interface ViewControl extends ParsedView {
 /** The view lives in the route's params and nowhere else, so in a browser it is the URL. */
 export function useView(fixed: ViewParams = {}): ViewControl {
   const navigator = useNavigator();
-  const params = { ...useParams<'Production'>(), ...fixed };
+  const { me, roster } = useSignedIn();
+  // A worker is shown only their own logs, so a link must not put someone else's name over them.
+  const params: ViewParams = {
+    ...useParams<'Production'>(),
+    ...fixed,
+    ...(seesCrews(me) ? {} : { by: 'worker', worker: me.id }),
+  };
   const today = useToday();
-  const parsed = parseView(params, today, useSignedIn().roster);
+  const parsed = parseView(params, today, roster);
   const { view } = parsed;
   const dates = { from: params.from === '' ? null : view.from, to: params.to === '' ? null : view.to };
   return {

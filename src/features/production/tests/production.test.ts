@@ -6,9 +6,10 @@ import { DeviceDatabase } from '../../../infrastructure/database/DeviceDatabase'
 import { loadRoster } from '../../../infrastructure/database/loadRoster';
 import { ExportProduction } from '../application/ExportProduction';
 import { ProductionReports } from '../application/ProductionReports';
+import { freshnessOf, spellIncomplete } from '../domain/freshness';
 import { sortPeople } from '../domain/people';
 import type { ProductionView } from '../domain/productionView';
-import { spellCorrections } from '../domain/wording';
+import { spellCorrections, spellOverlap, spellTrend } from '../domain/wording';
 import { viewOf } from './sampleDevice';
 
 const WEEK = viewOf('2027-01-04', '2027-01-10');
@@ -59,6 +60,7 @@ test('what waits on this device is beside the totals, once, until the server con
 
   expect((await summary()).total).toMatchObject({ logs: 1, drilled: 40_000 });
   expect(await beside()).toEqual(['approving 1 41100', 'correcting 2 83200', 'changing 1 40300', 'submitted 1 40400']);
+  expect(spellOverlap(await summary())).toMatch(/still in the totals/);
   const waiting = await truck.get(ProductionReports).everyLog({ ...WEEK, show: 'correcting' }, world.supervisor);
   const names = await roster();
   expect(waiting.flatMap(log => spellCorrections(log, names)).sort()).toEqual([
@@ -70,6 +72,7 @@ test('what waits on this device is beside the totals, once, until the server con
   await truck.retryNow();
   expect((await summary()).total).toMatchObject({ logs: 2, drilled: 83_100 });
   expect(await beside()).toEqual(['submitted 2 81600', 'rejected 1 40300']);
+  expect(spellOverlap(await summary())).toBeNull();
   const office = await world.deviceOf(world.admin);
   expect((await summary({}, office, world.admin)).total).toEqual((await summary()).total);
 });
@@ -117,6 +120,24 @@ test('idle people show as zero, disabled people keep their history, and namesake
   expect((await summary({ by: 'supervisor' })).people).toMatchObject([{ id: world.supervisor.id, logs: 2, days: 1 }]);
 });
 
+test('a period that is not over is not shown as a fall in percent', async () => {
+  await approved(world.worker, { drilled_ft: 400 });
+  await approved(world.worker, { drilled_ft: 500, log_date: '2027-01-01' });
+  const week = await summary();
+  expect([spellTrend(week, '2027-01-10'), spellTrend(week, '2027-01-11')]).toEqual([
+    '−100 ft drilled so far, against all of Dec 28, 2026 – Jan 3, 2027',
+    '−100 ft drilled (−20%) against Dec 28, 2026 – Jan 3, 2027',
+  ]);
+});
+
+test('a later sync that stopped halfway leaves the totals incomplete', () => {
+  const position = { epoch: '', cursor: '', complete: true, rechecking: false, remaining: 0 };
+  expect(freshnessOf(position, world.time).complete).toBe(true);
+  const halfway = freshnessOf({ ...position, remaining: 900 }, world.time);
+  expect(halfway.complete).toBe(false);
+  expect(spellIncomplete(halfway)).toMatch(/not finished its latest sync.*About 900 logs/);
+});
+
 test('exports keep names as text and numbers as numbers, and own up to an unfinished sync', async () => {
   const [formula, markup] = [await world.addPerson('worker', '=1+1'), await world.addPerson('worker', '<b>José & Co')];
   await world.assign([formula, markup, world.supervisor]);
@@ -134,7 +155,9 @@ test('exports keep names as text and numbers as numbers, and own up to an unfini
   expect(read('csv').split('\r\n').slice(1, 4)).toEqual([
     expect.stringContaining(`"'=1+1",1,1250.5,400,1,1250.5,0,1250.5,2027-01-04,2027-01-10,`),
     expect.stringContaining('<b>José & Co,0,0,0,0,,400,-400,'),
-    expect.stringMatching(/^Total,1,1250.5,400,1,1250.5,400,850.5,.*About 12 logs still to come/),
+    expect.stringMatching(
+      /^Total,1,1250.5,400,1,1250.5,400,850.5,.*so far, against all of Dec 28, 2026 – Jan 3.*About 12 logs still to come/,
+    ),
   ]);
   expect(read('pdf')).toMatch(/INCOMPLETE.*&lt;b&gt;José &amp; Co/);
 });
