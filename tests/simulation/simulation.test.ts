@@ -53,12 +53,15 @@ test.each<[string, RegExp, () => unknown]>([
   'it catches a planted bug: %s',
   async (_, complaint, plant) => {
     plant();
-    const search = async () => {
-      for (let seed = 1; seed <= 10; seed++) {
-        await simulate(seed, 500);
-      }
-    };
-    await expect(search()).rejects.toThrow(complaint);
+    // One bug can break several promises, and the audit stops at the first.
+    let found = '';
+    for (let seed = 1; seed <= 30 && !complaint.test(found); seed++) {
+      found = await simulate(seed, 500).then(
+        () => '',
+        error => error.message,
+      );
+    }
+    expect(found).toMatch(complaint);
   },
-  180_000,
+  400_000,
 );

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../../domain/limits';
+import { UnreachableError } from '../../../domain/ports/backendApi';
 import type { PullPage } from '../../../domain/syncWire';
 import { Allowance } from '../domain/Allowance';
 import { countWaitingLogs } from '../domain/planBatch';
@@ -9,7 +10,7 @@ import type { SyncLedger } from './SyncLedger';
 /** Brings the server's changes, a page at a time. A page and its cursor commit together, so it can resume anywhere. */
 export class PullChanges {
   /** In logs. */
-  private readonly allowance = new Allowance(1000, 10, LIMITS.logsPerPage);
+  private readonly allowance = new Allowance({ least: 10, large: 100, first: 1000, most: LIMITS.logsPerPage });
 
   constructor(private readonly context: SyncContext) {}
 
@@ -20,12 +21,12 @@ export class PullChanges {
       async ledger => [await ledger.position(), await ledger.outline()] as const,
     );
     const waitingLogs = countWaitingLogs(outline);
-    let page: PullPage | undefined = first ?? (await this.fetch(position?.cursor, waitingLogs));
+    let page: PullPage | undefined = first ?? (await this.fetch(position?.cursor, waitingLogs, !position?.complete));
     while (page) {
       const arrived: PullPage = page;
       // The next page travels while this one is being stored.
       const next: Promise<PullPage> | undefined = arrived.has_more
-        ? this.fetch(arrived.cursor, waitingLogs)
+        ? this.fetch(arrived.cursor, waitingLogs, true)
         : undefined;
       next?.catch(() => undefined);
       await store.write(ledger => this.store(ledger, arrived));
@@ -33,19 +34,20 @@ export class PullChanges {
     }
   }
 
-  private async fetch(since: string | undefined, waitingLogs: number): Promise<PullPage> {
+  /** Without a `backlog` the page is likely to be empty, so a smaller one would fare no better. */
+  private async fetch(since: string | undefined, waitingLogs: number, backlog: boolean): Promise<PullPage> {
     const { backend, platform } = this.context;
     const limit = this.allowance.size;
     const startedAt = platform.clock.now();
     try {
       const page = await backend.pull({ since, limit }, waitingLogs);
-      if (page.has_more) {
-        this.allowance.succeeded(limit, platform.clock.now() - startedAt);
-      }
+      // A last page may be nearly empty, and says little of what the link can carry.
+      const used = page.has_more ? limit : (page.bore_logs?.length ?? 0);
+      this.allowance.succeeded(used, platform.clock.now() - startedAt, page.has_more);
       return page;
     } catch (error) {
-      if (platform.network.isOn()) {
-        this.allowance.failed(limit);
+      if (error instanceof UnreachableError && platform.network.isOn() && this.allowance.failed(limit) && backlog) {
+        return this.fetch(since, waitingLogs, backlog);
       }
       throw error;
     }

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../../domain/limits';
+import { UnreachableError } from '../../../domain/ports/backendApi';
 import { isFieldWork, writesOf, type SyncItem } from '../../../domain/queue/syncItem';
 import { Refusal } from '../../../domain/refusal';
 import { SKIPPED, type PullPage, type PushReply, type PushRequest, type PushWrite } from '../../../domain/syncWire';
@@ -54,7 +55,7 @@ async function fieldWorkIn(ledger: SyncLedger, outline: ItemOutline[]): Promise<
 /** Sends the queue's writes in batches, until none that is due is left or a request fails. */
 export class PushWrites {
   /** In bytes of JSON, which compresses about eightfold. */
-  private readonly allowance = new Allowance(400_000, 2_000, 2_000_000);
+  private readonly allowance = new Allowance({ least: 2_000, large: 25_000, first: 400_000, most: 2_000_000 });
 
   constructor(private readonly context: SyncContext) {}
 
@@ -67,8 +68,8 @@ export class PushWrites {
         return undefined;
       }
       const reply = await this.send(batch, options);
-      if (reply === 'split') {
-        mostBytes = batch.bytes / 2;
+      if (reply === 'split' || reply === 'again') {
+        mostBytes = reply === 'split' ? batch.bytes / 2 : mostBytes;
         continue;
       }
       // A write skipped behind another has not had its turn, and may head its log's queue by the next batch.
@@ -107,7 +108,7 @@ export class PushWrites {
     return { ...plan, items, waitingLogs: countWaitingLogs(outline), epoch };
   }
 
-  private async send(batch: Batch, options: PushOptions): Promise<PushReply | 'split'> {
+  private async send(batch: Batch, options: PushOptions): Promise<PushReply | 'split' | 'again'> {
     const { backend, store, platform } = this.context;
     const request: PushRequest = {
       epoch: batch.epoch,
@@ -122,21 +123,20 @@ export class PushWrites {
     const startedAt = platform.clock.now();
     try {
       const reply = await backend.push(request, batch.waitingLogs);
-      this.allowance.succeeded(batch.bytes, platform.clock.now() - startedAt);
+      this.allowance.succeeded(batch.bytes, platform.clock.now() - startedAt, !batch.last);
       return reply;
     } catch (error) {
       const refusal = error instanceof Refusal ? error : undefined;
       if (refusal?.status === 413 && batch.items.length === 1) {
         return { outcomes: [{ status: 422, error: { code: refusal.code, message: refusal.message } }], records: [] };
       }
-      const blameless = refusal?.status === 413 || refusal?.code === 'epoch_changed';
+      const dropped = error instanceof UnreachableError && platform.network.isOn();
+      const splits = dropped ? this.allowance.failed(batch.bytes) : refusal?.status === 413;
+      const blameless = splits || refusal?.code === 'epoch_changed';
       const event = blameless ? ({ type: 'release' } as const) : setbackFrom(error, this.context);
       await store.write(async ledger => advance(ledger, await reread(ledger, batch.items), event));
-      if (refusal?.status === 413) {
-        return 'split';
-      }
-      if (event.type === 'fail') {
-        this.allowance.failed(batch.bytes);
+      if (splits) {
+        return dropped ? 'again' : 'split';
       }
       throw error;
     }

@@ -206,6 +206,26 @@ test('batches shrink until they fit a link that drops anything large', async () 
   expect(await world.serverLogs()).toHaveLength(40);
 });
 
+test('a link that drops every third request gets a large queue and a first sync through at one go', async () => {
+  for (let log = 0; log < 60; log++) {
+    await phone.submitNew(world.content());
+  }
+  let requests = 0;
+  const flaky: TestDevice['interference'] = (exchange, pass) =>
+    requests++ % 3 === 0 ? faults.timeOut(exchange, pass) : pass();
+  phone.interference = flaky;
+  await phone.sync();
+  expect([await phone.pendingCount(), requests > 3]).toEqual([0, true]);
+
+  const office = await world.newDevice();
+  office.interference = faults.only('/sync/pull', (exchange, pass) => {
+    exchange.config.params.limit = 10;
+    return flaky(exchange, pass);
+  });
+  await office.signIn(world.supervisor);
+  expect(await office.logs()).toHaveLength(60);
+});
+
 test('a refused log holds up no other, says what to fix, and is replaced by the fixed one', async () => {
   const foreign = await world.addOrder('WO-2', []);
   const refused = await phone.submitNew(world.content({ work_order_id: foreign.id }));
@@ -261,16 +281,17 @@ test('an interrupted first sync resumes, and says how much is left', async () =>
   }
   await phone.sync();
   const office = await world.newDevice();
-  let pages = 0;
+  let [pages, cut] = [0, true];
   office.interference = faults.only('/sync/pull', (exchange, pass) => {
     exchange.config.params.limit = 10;
-    return ++pages === 2 ? faults.timeOut(exchange, pass) : pass();
+    return cut && pages === 1 ? faults.timeOut(exchange, pass) : pass().finally(() => pages++);
   });
   await office.signIn(world.supervisor);
   expect(await office.logs()).toHaveLength(10);
   expect(await office.setting('sync_position')).toMatchObject({ complete: false, remaining: 15 });
+  cut = false;
   await office.sync();
   expect(await office.logs()).toHaveLength(25);
-  expect(pages).toBe(4);
+  expect(pages).toBe(3);
   expect(await office.setting('sync_position')).toMatchObject({ complete: true });
 });
