@@ -60,11 +60,13 @@ export function useDraftQueue({ editor, autosave }: Draft): DraftQueue {
   const refused = items.find(item => item.refused_fields);
   const [waiting, gone] = [items.length > 0, held !== undefined && !held.shown];
   const fields = refused?.refused_fields;
+  // It changes when the queue fills or empties, and when a recheck rewrites the log.
+  const oldestItemId = items[0]?.id;
 
   useEffect(() => {
     // If this read fails the form keeps its text, and the server judges it when it is sent.
     autosave.catchUp().catch(() => undefined);
-  }, [autosave, held?.confirmed?.revision, held?.shown?.status, waiting]);
+  }, [autosave, held?.confirmed?.revision, held?.shown?.status, oldestItemId]);
 
   useEffect(() => {
     if (fields) {

@@ -333,7 +333,9 @@ test('two restores in a row deliver each log once, and a deleted draft that both
 
   await restoreBackup();
   phone.interference = (exchange, pass) =>
-    exchange.body?.writes?.some((write: any) => write.op === 'upsert') ? faults.loseReply(exchange, pass) : pass();
+    exchange.body?.writes?.some((write: { op: string }) => write.op === 'upsert')
+      ? faults.loseReply(exchange, pass)
+      : pass();
   await phone.sync();
   phone.interference = null;
   await restoreBackup();
