@@ -4,13 +4,43 @@ import { createTransport } from 'nodemailer';
 import type { InvitedUser } from '../../src/domain/accountWire';
 import { notAllowed } from '../../src/domain/refusal';
 import { once, type Change } from '../database/receipts';
+import type { Tables } from '../database/tables';
 import { getRow, toUser } from '../directory/records';
 import { isoTime, write, type Context } from '../http/context';
 import { writeKeyOf } from '../http/route';
 import { digest } from './secrets';
+import { endSessions } from './sessions';
 
-const INVITATION_DAYS = 7;
+export const INVITATION_DAYS = 7;
 const MAIL_DEADLINE = 8000;
+
+export function invitationUrl(publicUrl: string, code: string): string {
+  return `${publicUrl}/app/invite?code=${code}`;
+}
+
+/**
+ * Replaces the user's invitation, and ends their sessions and their password at once, as a lost phone needs.
+ * One who resets their own keeps `ownSession` and the password, so that losing the code does not lock them out.
+ */
+export async function replaceInvitation(
+  { db, now }: Change,
+  invitation: Omit<Tables['invitations'], 'expires_at' | 'used_by'>,
+  ownSession?: string,
+): Promise<void> {
+  const { user_id } = invitation;
+  if (!(await getRow(db, 'users', user_id)).active) {
+    throw notAllowed('Enable this user before inviting them');
+  }
+  await db.deleteFrom('invitations').where('user_id', '=', user_id).execute();
+  await db
+    .insertInto('invitations')
+    .values({ ...invitation, expires_at: now + INVITATION_DAYS * 86_400_000 })
+    .execute();
+  await endSessions(db, 'user_id', user_id, ownSession);
+  if (ownSession === undefined) {
+    await db.updateTable('users').set({ password_hash: null }).where('id', '=', user_id).execute();
+  }
+}
 
 async function sendMail(smtpUrl: string, publicUrl: string, invited: InvitedUser): Promise<void> {
   const server = new URL(smtpUrl);
@@ -61,12 +91,9 @@ export async function invite(
     const { db, now } = change;
     const userId = await once(db, key, async () => {
       const user_id = await choose(change);
-      if (!(await getRow(db, 'users', user_id)).active) {
-        throw notAllowed('Enable this user before inviting them');
-      }
-      const [expires_at, mail] = [now + INVITATION_DAYS * 86_400_000, context.smtpUrl ? 'failed' : 'off'] as const;
-      await db.deleteFrom('invitations').where('user_id', '=', user_id).execute();
-      await db.insertInto('invitations').values({ code_hash, user_id, expires_at, mail, made_by }).execute();
+      const ownSession = user_id === request.caller.id ? request.caller.session_id : undefined;
+      const mail = context.smtpUrl ? 'failed' : 'off';
+      await replaceInvitation(change, { code_hash, user_id, mail, made_by }, ownSession);
       isFresh = true;
       return user_id;
     });
@@ -86,7 +113,7 @@ export async function invite(
     return {
       ...toUser(await getRow(db, 'users', userId)),
       invite_code: code,
-      invite_url: `${publicUrl}/app/invite?code=${code}`,
+      invite_url: invitationUrl(publicUrl, code),
       invite_expires_at: isoTime(standing?.expires_at ?? now),
       mail: standing?.mail ?? 'off',
     };

@@ -155,10 +155,36 @@ describe('with a company', () => {
     expect((await accept(third.invite_code)).status).toBe(422);
   });
 
-  test('an accepted reset ends earlier sessions, and its lost reply can be asked for again', async () => {
-    const { invite_code } = await s.admin.ok('POST', `/users/${s.worker.id}/invite`);
+  test('a reset ends the sessions and the password at once, and its replay ends nothing', async () => {
+    const reset = () => s.admin.ok('POST', `/users/${s.worker.id}/invite`, undefined, key('reset'));
+    const { invite_code } = await reset();
+    const oldWays = [
+      await pullStatus(s.worker),
+      (await refresh(s.worker)).status,
+      (await signIn(s.worker.email)).status,
+    ];
+    expect(oldWays).toEqual([401, 401, 401]);
+    const back = s.signedIn((await accept(invite_code, 'a newer password')).body);
+    await reset();
+    expect([await pullStatus(back), (await signIn(s.worker.email, 'a newer password')).status]).toEqual([200, 200]);
+  });
+
+  test('an administrator who resets their own password keeps it, and this session, until the code is used', async () => {
+    const lostPhone = await s.signIn(s.admin.email);
+    const { invite_code } = await s.admin.ok('POST', `/users/${s.admin.id}/invite`);
+    const ways = async () => [
+      await pullStatus(lostPhone),
+      await pullStatus(s.admin),
+      (await signIn(s.admin.email)).status,
+    ];
+    expect(await ways()).toEqual([401, 200, 200]);
+    await accept(invite_code, 'a newer password');
+    expect(await ways()).toEqual([401, 401, 401]);
+  });
+
+  test("an accepted invitation's lost reply can be asked for again", async () => {
+    const { invite_code } = await invite();
     expect((await accept(invite_code, 'a newer password', key('reset'))).status).toBe(200);
-    expect(await pullStatus(s.worker)).toBe(401);
     expect((await accept(invite_code, 'yet another password', key('reset'))).status).toBe(422);
     expect((await accept(invite_code, 'a newer password', key('reset'))).status).toBe(200);
   });

@@ -17,9 +17,13 @@ import { placeLabel } from '../domain/places';
 
 const ON_DISABLING =
   'They can no longer sign in, and their devices are signed out at the next sync. Their logs are kept, and unsent ones stay on their devices.';
+const ON_RESET =
+  'Their password stops working now, and their devices are signed out at the next sync. Unsent logs stay on them. They get back in with the new invitation.';
+const ON_OWN_RESET =
+  'Your other devices are signed out at the next sync. Your password works until you use the new invitation.';
 
 export function UserScreen(): ReactElement {
-  const { roster } = useSignedIn();
+  const { roster, me } = useSignedIn();
   const user = roster.users.get(useParams<'AdminUser'>().id);
   const [editing, setEditing] = useState(false);
   if (!user) {
@@ -45,7 +49,7 @@ export function UserScreen(): ReactElement {
             <WriteButton
               label="Reset password"
               title={`Reset the password of ${name}`}
-              message="This makes a new invitation, with which they choose a password. The old password works until then; after it, their other devices are signed out."
+              message={user.id === me.id ? ON_OWN_RESET : ON_RESET}
               call={inviteAgain(user.id)}
               renderOutcome={(invited, close) => <InvitationShown invited={invited} onClose={close} />}
             />
