@@ -5,8 +5,9 @@ import { description, version } from '../../package.json';
 import { backUp } from './backup/backUp';
 import { restore } from './backup/restore';
 import { failWith, reportFailure } from './CommandError';
+import { inviteByEmail } from './inviteByEmail';
 import { serve } from './serve';
-import { serveOptions, storageOptions, withOptions } from './settings';
+import { publicUrlOption, serveOptions, storageOptions, withOptions } from './settings';
 
 program.name('bore-log-field').description(description).version(version);
 
@@ -24,5 +25,14 @@ withOptions(program.command('restore <file>'), storageOptions())
   .description('load a backup into SQLite or PostgreSQL; stop the server first')
   .option('--force', 'replace the data that is there')
   .action(async (file, settings) => console.log(await restore(file, settings).catch(failWith('Nothing was restored'))));
+
+withOptions(program.command('invite <email>'), [
+  ...storageOptions(),
+  publicUrlOption().default('http://127.0.0.1:8080'),
+])
+  .description("reset a user's password and print their invitation link; the server may be running")
+  .action(async (email, settings) =>
+    console.log(await inviteByEmail(email, settings).catch(failWith('No invitation was made'))),
+  );
 
 program.parseAsync().catch(reportFailure);

@@ -48,6 +48,11 @@ export function storageOptions(): Option[] {
   ];
 }
 
+export function publicUrlOption(): Option {
+  const description = 'the address that people use, for set-up and invitation links';
+  return setting('--public-url <url>', description).argParser(parseOrigin);
+}
+
 export function listenOptions(logLevel: string): Option[] {
   return [
     setting('--port <number>', 'port to listen on; 0 takes a free one').default(8080).argParser(parsePort),
@@ -62,9 +67,7 @@ export function serveOptions(): Option[] {
     ...listenOptions('info'),
     setting('--host <address>', 'address to listen on').default('127.0.0.1'),
     ...storageOptions(),
-    setting('--public-url <url>', 'the address that people use, for set-up and invitation links').argParser(
-      parseOrigin,
-    ),
+    publicUrlOption(),
     setting('--smtp-url <url>', 'mail invitations through smtps://user:password@host'),
     setting('--setup-code <code>', 'the first administrator’s one-time code (default: random, and printed)'),
     setting('--tls-cert <file>', 'serve HTTPS with this PEM certificate chain'),

@@ -1,6 +1,7 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { openDatabase, type Store } from '../database/open';
-import { failWith } from './CommandError';
+import { CommandError, failWith } from './CommandError';
 import { requireScheme, type StorageSettings } from './settings';
 
 export function databaseFile(dataDir: string): string {
@@ -10,6 +11,14 @@ export function databaseFile(dataDir: string): string {
 export function postgresUrl({ databaseUrl }: StorageSettings): string | undefined {
   requireScheme('DATABASE_URL', databaseUrl, ['postgres', 'postgresql']);
   return databaseUrl;
+}
+
+/** For commands that work on a server's data, so that a mistyped folder does not become a new database. */
+export function requireDatabase(settings: StorageSettings): void {
+  const file = databaseFile(settings.dataDir);
+  if (!postgresUrl(settings) && !existsSync(file)) {
+    throw new CommandError(`There is no database at ${file}. Give the server's --data-dir or --database-url.`);
+  }
 }
 
 export async function openStorage(settings: StorageSettings): Promise<Store> {

@@ -6,7 +6,7 @@ import { openDatabase, SCHEMA_VERSION, type Tables } from '../../database/open';
 import { Store } from '../../database/Store';
 import { CommandError } from '../CommandError';
 import type { StorageSettings } from '../settings';
-import { databaseFile, postgresUrl } from '../storage';
+import { databaseFile, postgresUrl, requireDatabase } from '../storage';
 import { copyRows, postgresReader } from './copyRows';
 import { moveIntoPlace, snapshot, withScratchFile, withSqlite } from './sqliteFiles';
 
@@ -32,9 +32,7 @@ async function copyFromPostgres(url: string, file: string): Promise<void> {
 /** Writes everything, as of one moment, to a SQLite file. The server may be running. */
 export async function backUp(file: string, settings: StorageSettings & { force?: boolean }): Promise<string> {
   const [url, source] = [postgresUrl(settings), databaseFile(settings.dataDir)];
-  if (!url && !existsSync(source)) {
-    throw new CommandError(`There is no database at ${source}. Give the server's --data-dir or --database-url.`);
-  }
+  requireDatabase(settings);
   if (resolve(file).replace(/-(wal|shm)$/, '') === source) {
     throw new CommandError(`${file} is the database itself. Choose another name.`);
   }
