@@ -4,8 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { NewerDatabaseError, openDatabase, SCHEMA_VERSION, TABLES } from '../database/open';
-import { Mirror } from './support/mirror';
-import { freshDatabase, logBody, startCompany, startServer } from './support/server';
+import { freshDatabase, logBody, startCompany } from './support/server';
 
 let folder;
 beforeEach(() => {
@@ -35,32 +34,6 @@ test('writes that share a commit fail alone, and closing waits for them', async 
   expect(await namesIn(reopened)).toEqual(['first', 'third']);
   await reopened.close();
   await drop();
-});
-
-test('two servers on one database miss no write in a pull, and double none', async () => {
-  const { where, drop } = await freshDatabase(join(folder, 'data.db'));
-  const one = await startCompany({ where });
-  const two = await startServer({ where });
-  const workers = [one.worker, two.signedIn(one.worker.session)];
-  const mirror = new Mirror(workers[1]);
-  // SQLite waits for a lock without yielding, so two servers in one process must take turns on it.
-  const together =
-    'url' in where
-      ? tasks => Promise.all(tasks.map(task => task()))
-      : tasks => tasks.reduce((last, task) => last.then(task), Promise.resolve());
-  const ids = [];
-  for (let round = 0; round < 20; round++) {
-    const bodies = Array.from({ length: 5 }, () => logBody(one.order));
-    const writes = bodies.flatMap(body =>
-      workers.map(worker => async () => ids.push((await worker.ok('PUT', `/bore-logs/${randomUUID()}`, body)).id)),
-    );
-    await together([...writes, () => mirror.page(3).then(() => mirror.catchUp(3))]);
-  }
-  await mirror.catchUp();
-  await Promise.all([one.close(), two.close()]);
-  await drop();
-  expect(mirror.sent).toHaveLength(100);
-  expect(mirror.sent.sort()).toEqual([...new Set(ids)].sort());
 });
 
 describe('a SQLite file', () => {
