@@ -51,14 +51,20 @@ function withDelivery(log: BoreLog, { deliveredBy: by }: LogWrite): BoreLog {
   return { ...log, events: [...log.events.filter(event => !isEqual(event, delivery)), delivery] };
 }
 
+/** The author's log that already has this client key. */
+async function twinOf({ db }: Change, author: Person, clientKey: string): Promise<BoreLog | undefined> {
+  const twin = await findLog(db, author, 'client_key', clientKey);
+  if (twin && twin.row.author_id !== author.id) {
+    throw invalidInput({ client_key: 'That client key cannot be used' });
+  }
+  return twin && logOf(twin.row);
+}
+
 async function create(change: Change, author: Person, write: LogWrite): Promise<BoreLog> {
   const edit = parseOrRefuse(editSchema, write.readBody());
-  const twin = await findLog(change.db, author, 'client_key', edit.client_key);
+  const twin = await twinOf(change, author, edit.client_key);
   if (twin) {
-    if (twin.row.author_id !== author.id) {
-      throw invalidInput({ client_key: 'That client key cannot be used' });
-    }
-    return logOf(twin.row);
+    return twin;
   }
   const identity = {
     id: write.logId,
@@ -92,7 +98,12 @@ type Handler = (change: Change, found: FoundLog, body: unknown, write: LogWrite)
 const HANDLERS: Record<PushOp, Handler> = {
   async upsert(change, found, body, write) {
     const old = logOf(found.row);
-    const log = applyEdit(old, found.actor, parseOrRefuse(editSchema, body), isoTime(change.now));
+    const edit = parseOrRefuse(editSchema, body);
+    const twin = edit.client_key !== old.client_key && (await twinOf(change, found.actor, edit.client_key));
+    if (twin) {
+      return twin;
+    }
+    const log = applyEdit(old, found.actor, edit, isoTime(change.now));
     return log === old ? old : saveFieldWork(change, found, log, write);
   },
 

@@ -205,3 +205,10 @@ describe('PDFs', () => {
     expect(statuses).toEqual([422, 422, 422, 422, 422, 413, 200]);
   });
 });
+
+test("one log's client key, sent to another log's id, overwrites neither", async () => {
+  const [first, second] = [await s.addLog(), await s.addLog()];
+  const body = logBody(s.order, { client_key: first.client_key, notes: 'Sent to the wrong id' });
+  expect(await s.worker.ok('PUT', `/bore-logs/${second.id}`, body)).toEqual(first);
+  expect(await s.worker.ok('GET', `/bore-logs/${second.id}`)).toEqual(second);
+});
