@@ -55,6 +55,9 @@ const CONTENT_POLICY = {
 /** Sync answers are only ever data, and on a weak link a page's headers would outweigh an idle one. */
 const SYNC_HEADERS = { 'content-security-policy': "default-src 'none'", 'x-content-type-options': 'nosniff' };
 
+/** A phone that loses its signal mid-upload closes nothing, and what it had sent would stay in memory for good. */
+const SILENCE_LIMIT = 2 * 60_000;
+
 /** The whole API, not yet listening. Closing it leaves the store open. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { store, now = Date.now, setupCode, publicUrl, smtpUrl, logger = false, https, trustProxy } = options;
@@ -75,6 +78,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     logger,
     trustProxy,
     bodyLimit: LIMITS.jsonBytes,
+    connectionTimeout: SILENCE_LIMIT,
     // Fastify's own request lines hold the query, and set-up and invitation links carry their code there.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: (_error, request, reply) => sendError(notFound('Address'), request, stamp(reply as FastifyReply)),
@@ -95,7 +99,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   }
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('Address'), request, reply));
-  acceptJson(app);
+  // A request to an address that names nothing is answered without reading its body.
+  app.removeAllContentTypeParsers();
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
@@ -108,6 +113,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(async api => {
     api.setValidatorCompiler(() => () => true);
     api.setSerializerCompiler(() => data => JSON.stringify(data));
+    acceptJson(api);
     guardRoutes(api, context);
     route(api, 'GET /health', { summary: 'Readiness', access: 'public', reply: healthSchema }, async () => ({
       server_id,

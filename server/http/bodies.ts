@@ -1,6 +1,9 @@
+import { isUtf8 } from 'node:buffer';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../../src/domain/refusal';
+import { LIMITS } from '../../src/domain/limits';
+import { parseJson } from '../../src/domain/parseJson';
+import { invalidInput, Refusal } from '../../src/domain/refusal';
 
 export function tooLarge(limit: number): Refusal {
   return new Refusal(413, 'too_large', `That request is over the limit of ${limit / 2 ** 20} MB`);
@@ -30,11 +33,18 @@ function inflate(request: FastifyRequest, body: Buffer): Buffer {
 
 /** An empty body is no body, whatever its type says. */
 export function readJson(request: FastifyRequest, body: Buffer = Buffer.alloc(0)): unknown {
-  const text = inflate(request, body).toString();
+  const bytes = inflate(request, body);
+  if (!isUtf8(bytes)) {
+    throw unreadable('The body is not UTF-8 text');
+  }
+  // Windows tools begin UTF-8 with a byte order mark.
+  const text = bytes.toString().replace(/^\uFEFF/, '');
   try {
-    return text === '' ? undefined : JSON.parse(text);
-  } catch {
-    throw unreadable('The body is not valid JSON');
+    return text === '' ? undefined : parseJson(text, LIMITS.jsonValues);
+  } catch (error) {
+    throw error instanceof RangeError
+      ? invalidInput({ body: `At most ${LIMITS.jsonValues.toLocaleString('en-US')} values in one request` })
+      : unreadable('The body is not valid JSON');
   }
 }
 
@@ -54,7 +64,9 @@ export function acceptJson(
   });
 }
 
+/** A body of another type is left unparsed, since it may be as large as a PDF. */
 export function acceptPdf(app: FastifyInstance): void {
+  acceptJson(app, () => undefined);
   app.addContentTypeParser('application/pdf', { parseAs: 'buffer' }, async (request: FastifyRequest, body: Buffer) =>
     inflate(request, body),
   );

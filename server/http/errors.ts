@@ -24,6 +24,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, code, message, fields, record } = asRefusal(error, request);
+  if (status === 413) {
+    // Fastify would hang up on a client that is still sending, which then sees a broken pipe and not this answer.
+    reply.header('connection', 'keep-alive');
+  }
   return reply
     .status(status)
     .type('application/json; charset=utf-8')

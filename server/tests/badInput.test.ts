@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { LIMITS } from '../../src/domain/limits';
 import { errorSchema } from '../../src/domain/syncWire';
-import { logBody, startCompany } from './support/server';
+import { logBody, startCompany, uploadPdf } from './support/server';
 
 let s;
 beforeEach(async () => {
@@ -38,11 +38,42 @@ test('a request that cannot be read gets the error form', async () => {
     [422, '{}', { ...JSON_TYPE, 'content-encoding': 'br' }],
     [422, logBody(s.order), { 'idempotency-key': 'k'.repeat(201) }],
     [422, logBody(s.order, { client_key: 'a\0b' }), {}],
+    [422, Buffer.from(JSON.stringify(logBody(s.order, { notes: 'Peña' })), 'latin1'), JSON_TYPE],
+    [422, logBody(s.order, { unknown: Array(LIMITS.jsonValues).fill(0) }), {}],
     [413, overLimit, JSON_TYPE],
     [413, gzipSync(overLimit), GZIP],
   ]) {
     expectRefusal(await put(body, headers), status);
   }
+});
+
+test('a byte order mark, gzip and an empty push are all taken', async () => {
+  expect((await put(gzipSync(`\uFEFF${JSON.stringify(logBody(s.order))}`), GZIP)).status).toBe(200);
+  expect(await s.worker.ok('POST', '/sync/push', gzipSync('{"writes":[]}'), GZIP)).toEqual({
+    outcomes: [],
+    records: [],
+  });
+});
+
+test('JSON is not parsed where none is wanted', async () => {
+  expectRefusal(await s.guest.call('POST', '/nowhere', '{"a":', JSON_TYPE), 404);
+  const { body } = await uploadPdf(s.supervisor, await s.addLog('approved'), undefined, '{"a":', JSON_TYPE);
+  expect(body.message).toContain('not a PDF');
+});
+
+test('a client that is still sending too much gets its 413, and no broken connection', async () => {
+  const address = await s.app.listen({ host: '127.0.0.1', port: 0 });
+  const reply = await fetch(`${address}/sync/push`, {
+    method: 'POST',
+    headers: { ...JSON_TYPE, authorization: `Bearer ${s.worker.session.access_token}` },
+    body: Buffer.alloc(LIMITS.pdfBytes, ' '),
+  });
+  expect([reply.status, (await reply.json()).code, reply.headers.get('connection')]).toEqual([
+    413,
+    'too_large',
+    'keep-alive',
+  ]);
+  s.app.server.closeAllConnections();
 });
 
 test('a route that needs no body takes an empty one of any type', async () => {

@@ -8,6 +8,8 @@ export const LIMITS = {
   magnitude: 1e9,
   pdfBytes: 20 * 1024 * 1024,
   jsonBytes: 8 * 1024 * 1024,
+  /** In one request. The largest log holds about 20,000. */
+  jsonValues: 250_000,
   writesPerPush: 2000,
   logsPerPage: 2000,
 } as const;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { logStandingFields, type BoreLog } from './boreLog';
 import { LIMITS } from './limits';
 import { DIRECTIONS, logContentSchema, type Station } from './logContent';
+import { parseJson } from './parseJson';
 import { invalidInput } from './refusal';
 import { feetToStation, stationToFeet } from './stationing';
 
@@ -89,7 +90,7 @@ function readStations(packed: string): Station[] {
     throw new RangeError('More than 2,000 stations');
   }
   const [depths, offsets] = [fromSteps(depthSteps, rows), fromSteps(offsetSteps, rows)];
-  const extras = extrasJson === '' ? {} : extrasSchema.parse(JSON.parse(extrasJson));
+  const extras = extrasJson === '' ? {} : extrasSchema.parse(parseJson(extrasJson, LIMITS.jsonValues));
   const inFeet = (value: number | null = null): number | null => (value === null ? null : value / 100);
   return fromSteps(feetSteps, rows).map((along, row) => {
     if (along !== null && along < 0) {
