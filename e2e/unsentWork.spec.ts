@@ -74,9 +74,13 @@ test('a reload mid-send leaves nothing sending, and delivers once', async ({ cre
   await expectDeliveredOnce(crew);
 });
 
-test('closing the page with unsent work asks first', async ({ crew, openDevice }) => {
+test('unsent work asks the browser to keep it, and asks before the page closes', async ({ crew, openDevice }) => {
   const phone = await openDevice(crew.worker);
+  await phone.context.addInitScript(() => {
+    navigator.storage.persist = async () => Boolean((document.documentElement.dataset.persist = 'asked'));
+  });
   await submitOffline(phone, crew);
+  await expect(phone.page.locator('html')).toHaveAttribute('data-persist', 'asked');
   const asked = phone.page.waitForEvent('dialog');
   await phone.page.close({ runBeforeUnload: true });
   expect((await asked).type()).toBe('beforeunload');

@@ -25,6 +25,8 @@ export class Crew {
   readonly rejections = new Set<string>();
   /** The last mark of each log as it was submitted. */
   readonly submits = new Set<string>();
+  /** Log ids. */
+  readonly approvals = new Set<string>();
   private marks = 0;
 
   constructor(
@@ -113,6 +115,7 @@ export class Crew {
       }
     } else {
       await device.get(DecideLog).run(seen, { action: action as 'approve' | 'archive' });
+      this.approvals.add(seen.id);
     }
   }
 }

@@ -77,6 +77,13 @@ export function auditServer({ logs, corrections: made, pdfs }: ServerState, crew
     'lost: submits',
   );
 
+  const approved = new Set(logs.filter(log => log.approver_id !== null).map(log => log.id));
+  assert.deepEqual(
+    [...crew.approvals].filter(id => !approved.has(id) && !noticed.has(id)),
+    [],
+    'lost: approvals',
+  );
+
   for (const log of logs) {
     const of = <Row extends { bore_log_id: string; version: number }>(rows: Row[]) =>
       rows.filter(row => row.bore_log_id === log.id).sort((a, b) => a.version - b.version);

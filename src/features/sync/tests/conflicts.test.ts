@@ -272,6 +272,20 @@ describe('PDFs', () => {
     expect((await world.onServer()).pdfs).toHaveLength(1);
   });
 
+  test('ten quick approvals each get their own', async () => {
+    const logs = await Promise.all(
+      Array.from({ length: 10 }, (_, at) => phone.submitNew(world.content({ notes: `bore-${at}-notes` }))),
+    );
+    await phone.sync();
+    const office = await world.deviceOf(world.supervisor);
+    await Promise.all(logs.map(({ id }) => office.approve(id).then(office.sync)));
+    const { pdfs } = await world.onServer();
+    expect(pdfs).toHaveLength(10);
+    for (const { id, bore_log_id } of pdfs) {
+      expect(await world.asAdmin('GET', `/pdfs/${id}`)).toContain(logs.find(log => log.id === bore_log_id)!.notes);
+    }
+  });
+
   test('none is made in the background', async () => {
     const { id, office } = await underReview();
     await office.approve(id);
