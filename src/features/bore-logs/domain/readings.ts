@@ -40,26 +40,39 @@ function decimal(text: string): number {
   return /^(\d+\.?\d*|\.\d+|\d+,\d{0,2}|,\d{1,2})$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
-/** A decimal, or a proper fraction with or without a whole number: 1 1/4, 1-1/4, 3/4. */
+/** A decimal, or a fraction off a tape measure: 1 1/4, 1-1/4, 3/4. Any other, like 4/6, may be feet and inches. */
 function quantity(text: string): number {
   const [, whole = 0, above, below] = /^(?:(\d+)(?: ?- ?| ))?(\d+)\/(\d+)$/.exec(text) ?? [];
   if (above === undefined) {
     return decimal(text);
   }
-  return Number(above) < Number(below) ? Number(whole) + Number(above) / Number(below) : NaN;
+  const [parts, of] = [Number(above), Number(below)];
+  return [2, 4, 8, 16].includes(of) && parts < of && parts % 2 === 1 ? Number(whole) + parts / of : NaN;
 }
 
 function feet(text: string): number {
   const [, wholeFeet, inchesOver] = /^(\d+) ?' ?-? ?([^'"]+?) ?"?$/.exec(text) ?? [];
   if (inchesOver !== undefined) {
     const over = quantity(inchesOver);
-    return over < 12 ? Number(wholeFeet) + over / 12 : NaN;
+    // 4'.5 may be four and a half feet, and 1'000 a thousand.
+    const doubtful = (over > 0 && over < 1 && !text.endsWith('"')) || /^\d{3}/.test(inchesOver);
+    return over < 12 && !doubtful ? Number(wholeFeet) + over / 12 : NaN;
   }
   return text.endsWith('"') ? inches(text) / 12 : quantity(text.replace(/ ?'$/, ''));
 }
 
 function inches(text: string): number {
   return quantity(text.replace(/ ?"$/, ''));
+}
+
+/** No bore is 1.250 feet or 400 inches long: those are a point for a comma, and the wrong quote. */
+function boreLength(text: string): number {
+  return /^[1-9]\.\d{3} ?'?$|^[^']*"$/.test(text) ? NaN : feet(text);
+}
+
+/** Crews write 2-3/4" for two ducts of 3/4 inch. */
+function ductSize(text: string): number {
+  return /^\d+ ?- ?3\/4/.test(text) ? NaN : inches(text);
 }
 
 function numberReader(measure: (text: string) => number, advice: string): (typed: string) => Reading<number> {
@@ -86,8 +99,8 @@ function numberReader(measure: (text: string) => number, advice: string): (typed
 
 export const readDepth = numberReader(feet, 'Write the depth like 4.5 or 4\'6"');
 export const readOffset = numberReader(feet, 'Write the offset like 2.5, -2.5 or 2\'6"');
-export const readFootage = numberReader(feet, 'Write the footage like 1250 or 1,250.5');
-export const readConduitSize = numberReader(inches, 'Write the size in inches, like 1.25 or 1 1/4');
+export const readFootage = numberReader(boreLength, 'Write the footage like 1250 or 1,250.5');
+export const readConduitSize = numberReader(ductSize, 'Write the size of one conduit in inches, like 1.25 or 1 1/4');
 export const readConduitCount = numberReader(decimal, 'Write the count as a whole number, like 2');
 
 /** "STA 012 + 50" and "1250" are both 12+50. */
