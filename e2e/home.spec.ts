@@ -114,3 +114,16 @@ test('billing gets its orders, their approved logs and the archive, and cannot s
   await home.text('Records archive').click();
   await expect(page).toHaveURL(/\/app\/archive$/);
 });
+
+test('an old work order is on Home as soon as it is assigned', async ({ crew, openDevice }) => {
+  const old = await crew.addOrder('WO-1', 'Old Mill Road', []);
+  for (const number of ['WO-2', 'WO-3', 'WO-4']) {
+    await crew.addOrder(number, 'Newer job');
+  }
+  const phone = await openDevice(crew.worker);
+  const orders = phone.page.getByRole('button', { name: /^WO-\w+ [^·]+$/ });
+  await expect(orders).toHaveText([/^WO-4/, /^WO-3/, /^WO-2/]);
+  await crew.admin.assign(old, [crew.worker]);
+  await phone.goto();
+  await expect(orders).toHaveText([/^WO-1Old/, /^WO-4/, /^WO-3/]);
+});

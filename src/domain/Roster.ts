@@ -6,6 +6,7 @@ export interface RosterRows {
   divisions: Division[];
   users: User[];
   workOrders: WorkOrder[];
+  /** In the order in which they reached this device. */
   assignments: Assignment[];
 }
 
@@ -26,6 +27,7 @@ export class Roster {
   readonly divisions: Map<string, Division>;
   readonly users: Map<string, User>;
   readonly workOrders: Map<string, WorkOrder>;
+  private readonly assignments: Assignment[];
   private readonly crews = new Map<string, Assignment[]>();
 
   constructor(rows: RosterRows) {
@@ -33,6 +35,7 @@ export class Roster {
     this.divisions = byId(rows.divisions, division => division.name);
     this.users = byId(rows.users, user => user.full_name);
     this.workOrders = byId(rows.workOrders, order => order.number);
+    this.assignments = rows.assignments;
     for (const assignment of rows.assignments) {
       const crew = this.crews.get(assignment.work_order_id) ?? [];
       crew.push(assignment);
@@ -64,6 +67,12 @@ export class Roster {
 
   ordersOf(userId: string): WorkOrder[] {
     return [...this.workOrders.values()].filter(order => this.isAssigned(userId, order.id));
+  }
+
+  /** The order that they were last assigned to comes first. */
+  latestOrdersOf(userId: string): WorkOrder[] {
+    const own = this.assignments.filter(assignment => assignment.user_id === userId);
+    return own.reverse().flatMap(assignment => this.order(assignment.work_order_id) ?? []);
   }
 
   /** Whether to offer this person a new log on the order. */

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { Roster } from '../../domain/Roster';
 import type { Queries } from './DeviceDatabase';
 import { assignments, companies, divisions, users, workOrders } from './schema';
@@ -8,6 +9,9 @@ export async function loadRoster(queries: Queries): Promise<Roster> {
     divisions: await queries.select().from(divisions),
     users: await queries.select().from(users),
     workOrders: await queries.select().from(workOrders),
-    assignments: await queries.select().from(assignments),
+    assignments: await queries
+      .select()
+      .from(assignments)
+      .orderBy(sql`rowid`),
   });
 }
