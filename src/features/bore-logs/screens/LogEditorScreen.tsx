@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Page, Unloaded } from '../../../components';
 import type { BoreLog } from '../../../domain/boreLog';
 import { dayOf } from '../../../domain/days';
@@ -24,6 +24,8 @@ export const LogEditorScreen = memo(({ log, order, after, onSavedAs }: LogEditor
   const { me, roster } = useSignedIn();
   const { clock } = useService(PLATFORM);
   const previous = useHeldLog(after ?? '', after !== undefined);
+  // Settled as the form opens: an order that syncs later must not lock a field that was left empty.
+  const [startedFrom] = useState(roster.takesLogsFrom(me, order ?? null) ? order : undefined);
   if (after !== undefined && !previous.data) {
     return (
       <Page title="New bore log">
@@ -33,7 +35,7 @@ export const LogEditorScreen = memo(({ log, order, after, onSavedAs }: LogEditor
   }
   const orders = roster.ordersOf(me.id).filter(({ status }) => status === 'open');
   const header = previous.data?.shown;
-  const locked = orders.find(({ id }) => id === order);
+  const locked = orders.find(({ id }) => id === startedFrom);
   const chosen = locked ?? orders.find(({ id }) => id === header?.work_order_id || orders.length === 1);
   return (
     <DraftEditor

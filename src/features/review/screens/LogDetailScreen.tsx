@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { Button, EmptyState, FirstSyncUnfinished, Page, SearchIcon, Unloaded } from '../../../components';
+import { Button, EmptyState, FirstSyncUnfinished, Page, SearchIcon, Spinner, Unloaded } from '../../../components';
 import { goHome, useNavigator, useParams } from '../../../infrastructure/react/routes';
-import { useFirstSyncDone } from '../../../infrastructure/react/useDeviceState';
+import { useFirstSyncDone, useSyncActivity } from '../../../infrastructure/react/useDeviceState';
 import { LogReader } from '../components/LogReader';
 import { useLogDetail } from '../hooks/useLogDetail';
 
 function MissingLog(): ReactElement {
   const navigator = useNavigator();
-  return useFirstSyncDone() ? (
+  const [firstSyncDone, { running }] = [useFirstSyncDone(), useSyncActivity()];
+  if (firstSyncDone && running) {
+    return <Spinner />;
+  }
+  return firstSyncDone ? (
     <EmptyState
       glyph={SearchIcon}
       title="Log not found"
