@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useUnloadQuestion } from '../platform/views/useUnloadQuestion';
 
 export interface DiscardQuestion {
   /** Leaves at once if nothing would be lost, and asks first otherwise. */
@@ -8,11 +9,12 @@ export interface DiscardQuestion {
   answers: { discard: () => void; keep: () => void } | null;
 }
 
-/** Guards unsaved input, against going back as well. */
+/** Guards unsaved input, against going back and reloading as well. */
 export function useDiscardQuestion(unsaved: boolean): DiscardQuestion {
   const navigation = useNavigation();
   const [held, setHeld] = useState<{ go: () => void } | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeld({ go: () => navigation.dispatch(data.action) }));
+  useUnloadQuestion(unsaved);
   const keep = (): void => setHeld(null);
   const discard = (): void => {
     keep();

@@ -15,6 +15,7 @@ import { spellMoment } from '../../../domain/days';
 import { useService } from '../../../infrastructure/react/ServicesContext';
 import { useAction } from '../../../infrastructure/react/useAction';
 import { PLATFORM } from '../../../infrastructure/tokens';
+import { opensOnlyOnServer } from '../domain/invitationLink';
 
 const MAIL: Record<InvitedUser['mail'], { tone: Tone; title: string; advice: string }> = {
   sent: { tone: 'success', title: 'E-mail sent', advice: 'You can also pass this link to' },
@@ -44,6 +45,13 @@ export function InvitationShown({ invited, onClose }: { invited: InvitedUser; on
   return (
     <>
       <Banner tone={tone} title={title} message={`${advice} ${invited.full_name} (${invited.email}).`} />
+      {opensOnlyOnServer(invited.invite_url) && (
+        <Banner
+          tone="warning"
+          title="This link opens only on the server’s own computer"
+          message="For links that open elsewhere, start the server with PUBLIC_URL set to its address. The code works on any device that reaches the server."
+        />
+      )}
       <Selectable label="Link" text={invited.invite_url} />
       <Selectable label="Code" text={invited.invite_code} />
       <AppText variant="caption">

@@ -5,6 +5,7 @@ import { changedFields, snapshotOf, type LogSnapshot } from '../../../domain/log
 import { useNavigator } from '../../../infrastructure/react/routes';
 import { useService } from '../../../infrastructure/react/ServicesContext';
 import { SYNC } from '../../../infrastructure/tokens';
+import { useUnloadQuestion } from '../../../infrastructure/platform/views/useUnloadQuestion';
 import { CorrectLog } from '../application/CorrectLog';
 import { FormStore } from '../application/FormStore';
 import { contentOfForm } from '../domain/formContent';
@@ -54,6 +55,7 @@ export function useCorrection(log: BoreLog): CorrectionForm {
   const { editor } = open;
   const touched = useStore(editor.state, () => open.isTouched);
 
+  useUnloadQuestion(touched);
   const overage = (): string | null => {
     const { changes } = open;
     return 'drilled_ft' in changes || 'installed_ft' in changes ? overageWarning(editor.form) : null;

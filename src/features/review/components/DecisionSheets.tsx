@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button, ConfirmSheet, Problem, Sheet, TextField } from '../../../components';
+import { Button, ConfirmSheet, DISCARD_TITLE, DiscardAnswers, Problem, Sheet, TextField } from '../../../components';
+import { useDiscardQuestion } from '../../../infrastructure/react/useDiscardQuestion';
 import type { Review } from '../hooks/useReview';
 import { ChangedBanner } from './LogBanners';
 
@@ -7,6 +8,7 @@ import { ChangedBanner } from './LogBanners';
 export function DecisionSheets({ review, authorId }: { review: Review; authorId: string }): ReactElement | null {
   const [reason, setReason] = useState('');
   const { decide, asking } = review;
+  const { answers } = useDiscardQuestion(asking === 'reject' && reason.trim() !== '');
   const disabled = review.missed !== null;
   const close = (): void => review.ask(null);
   const type = (text: string): void => {
@@ -14,6 +16,13 @@ export function DecisionSheets({ review, authorId }: { review: Review; authorId:
     decide.clear();
   };
   const changed = <ChangedBanner review={review} authorId={authorId} />;
+  if (answers) {
+    return (
+      <Sheet title={DISCARD_TITLE} onClose={answers.keep}>
+        <DiscardAnswers {...answers} />
+      </Sheet>
+    );
+  }
   if (asking === 'reject') {
     // No Cancel button: it would lie over Approve, where the second half of a double tap would land.
     return (

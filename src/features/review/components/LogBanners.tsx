@@ -30,9 +30,9 @@ export function ChangedBanner({ review, authorId }: { review: Review; authorId: 
   if (!review.missed) {
     return null;
   }
-  const deeds = review.missed.byOthers
-    .slice(-2)
-    .map(entry => `${spellEntry(entry, authorId, id => roster.nameOf(id))}. `);
+  // A refused write brings the server's log at once, and the names in it only with the next pull.
+  const nameOf = (id: string): string => roster.users.get(id)?.full_name ?? 'someone else';
+  const deeds = review.missed.byOthers.slice(-2).map(entry => `${spellEntry(entry, authorId, nameOf)}. `);
   const outcome = review.missed.undone ? 'Your own change was not applied.' : 'It is shown as it stands now.';
   return (
     <View role="alert">

@@ -30,7 +30,7 @@ export function DraftNotices({ draft }: { draft: Draft }): ReactElement {
       {status === 'rejected' && (
         <Banner
           tone="danger"
-          title={rejectedBy ? `Rejected by ${roster.nameOf(rejectedBy)}` : 'Rejected'}
+          title={rejectedBy && roster.users.has(rejectedBy) ? `Rejected by ${roster.nameOf(rejectedBy)}` : 'Rejected'}
           message={reason ?? 'No reason was given.'}
         />
       )}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Banner, ConfirmSheet, pageColumn } from '../../../../components';
 import type { Autosave, SaveState } from '../../application/Autosave';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useUnloadQuestion } from '../../../../infrastructure/platform/views/useUnloadQuestion';
 
 function spellSaveState({ log, unsaved, problem }: SaveState): string {
   if (unsaved) {
@@ -20,6 +21,7 @@ export function SaveWords({ autosave }: { autosave: Autosave }): string {
 export function SaveFailure({ autosave }: { autosave: Autosave }): ReactElement | null {
   const problem = useStore(autosave.state, state => state.problem);
   const leaving = useLeaveGuard(autosave, problem !== null);
+  useUnloadQuestion(useStore(autosave.state, state => state.unsaved));
   return problem ? (
     <View className={`px-4 pb-2 ${pageColumn()}`}>
       <Banner
