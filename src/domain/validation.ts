@@ -35,6 +35,14 @@ function countProblem(count: number | null): Problem {
     : 'Conduit count must be a whole number';
 }
 
+/** A browser's date field takes a year typed as 27 for the year 0027, which no report would reach. */
+function dayProblem(day: string | null): Problem {
+  if (day === null) {
+    return 'Date is required';
+  }
+  return day < '1900' ? 'Write the year in full, with four digits' : undefined;
+}
+
 /** What stands between a log and its submission or correction, in the order of the form. */
 export function findProblems(log: LogContent): FieldErrors {
   const problems: FieldErrors = {};
@@ -46,7 +54,7 @@ export function findProblems(log: LogContent): FieldErrors {
     }
   };
   note('work_order_id', log.work_order_id === null ? 'Work order is required' : undefined);
-  note('log_date', log.log_date === null ? 'Date is required' : undefined);
+  note('log_date', dayProblem(log.log_date));
   note('stations', log.stations.length === 0 ? 'Add at least one station' : undefined);
   log.stations.forEach((row, index) => {
     for (const [field, problem] of Object.entries(stationProblems(row))) {

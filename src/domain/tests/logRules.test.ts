@@ -54,7 +54,7 @@ describe('validation', () => {
     ['conduit_size_in', [0.75, 120], [0, null]],
     ['conduit_type', ['Steel'], [' ', null]],
     ['work_order_id', [ORDER], [null]],
-    ['log_date', ['2028-02-29'], [null]],
+    ['log_date', ['2028-02-29'], [null, '0027-01-06']],
     ['stations', [[{ station: '0+00', depth_ft: 0 }]], [[]]],
   ])('%s', (field, good, bad) => {
     const problemsWith = value => Object.keys(findProblems(content({ [field]: value })));
