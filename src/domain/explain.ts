@@ -1,4 +1,6 @@
 const DISK_FULL = /disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC/i;
+/** What a browser's SQLite says when its storage quota is used up, among other causes. */
+const WRITE_FAILED = /SQLITE_IOERR|disk I\/O error/i;
 
 /** Any failure, in words fit for the screen. */
 export function explain(error: unknown): string {
@@ -9,6 +11,9 @@ export function explain(error: unknown): string {
   }
   if (DISK_FULL.test(String(error))) {
     return 'This device is out of storage. Free some space and try again.';
+  }
+  if (WRITE_FAILED.test(String(error))) {
+    return 'This device’s storage failed, and may be full. Free some space and try again.';
   }
   return failure?.message ?? String(error);
 }

@@ -23,7 +23,7 @@ export function SaveFailure({ autosave }: { autosave: Autosave }): ReactElement 
   const leaving = useLeaveGuard(autosave, problem !== null);
   useUnloadQuestion(useStore(autosave.state, state => state.unsaved));
   return problem ? (
-    <View className={`px-4 pb-2 ${pageColumn()}`}>
+    <View className={`px-4 py-2 ${pageColumn()}`}>
       <Banner
         tone="danger"
         title="Your last changes are not saved"
