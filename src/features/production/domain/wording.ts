@@ -60,7 +60,9 @@ export function spellNotCountedYet({ beside }: Summary): string | null {
     if (group === 'submitted' || group === 'approving') {
       return [`${spellFootage(drilled)} ${group === 'submitted' ? 'awaiting review' : 'approved but not synced'}`];
     }
-    return isWaiting(group) ? [`${counted(logs, group === 'correcting' ? 'correction' : 'log')} waiting to sync`] : [];
+    return isWaiting(group)
+      ? [`${counted(logs, group === 'correcting' ? 'correction' : 'change')} waiting to sync`]
+      : [];
   });
   return parts.length > 0 ? `Not counted yet: ${parts.join(', ')}.` : null;
 }

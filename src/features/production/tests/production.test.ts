@@ -9,7 +9,7 @@ import { ProductionReports } from '../application/ProductionReports';
 import { freshnessOf, spellIncomplete } from '../domain/freshness';
 import { sortPeople } from '../domain/people';
 import type { ProductionView } from '../domain/productionView';
-import { spellCorrections, spellOverlap, spellTrend } from '../domain/wording';
+import { spellCorrections, spellNotCountedYet, spellOverlap, spellTrend } from '../domain/wording';
 import { viewOf } from './sampleDevice';
 
 const WEEK = viewOf('2027-01-04', '2027-01-10');
@@ -61,6 +61,7 @@ test('what waits on this device is beside the totals, once, until the server con
   expect((await summary()).total).toMatchObject({ logs: 1, drilled: 40_000 });
   expect(await beside()).toEqual(['approving 1 41100', 'correcting 2 83200', 'changing 1 40300', 'submitted 1 40400']);
   expect(spellOverlap(await summary())).toMatch(/still in the totals/);
+  expect(spellNotCountedYet(await summary())).toMatch(/2 corrections waiting to sync, 1 change waiting to sync/);
   const waiting = await truck.get(ProductionReports).everyLog({ ...WEEK, show: 'correcting' }, world.supervisor);
   const names = await roster();
   expect(waiting.flatMap(log => spellCorrections(log, names)).sort()).toEqual([
