@@ -58,16 +58,28 @@ describe('background sync', () => {
     });
   });
 
+  test('started in the background, Android leaves its running turn alone and asks once the app is opened', () => {
+    appState.set('background');
+    startBackgroundWork(jest.fn());
+    expect(backgroundFetch.config !== null).toBe(Platform.OS === 'ios');
+    appState.set('active');
+    expect(backgroundFetch.config).not.toBeNull();
+    backgroundFetch.config = null;
+    appState.set('background');
+    appState.set('active');
+    expect(backgroundFetch.config).toBeNull();
+  });
+
   test('a turn sees the present network, stores and finishes with every timer frozen', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick'] });
     const platform = createPlatform();
     netInfo.announce(false);
-    appState.set('background');
-    netInfo.connected = true;
     const seen: unknown[] = [];
     startBackgroundWork(async () => {
       seen.push(platform.network.isOn(), await (await platform.openDatabase('device')).run('SELECT 1', []));
     });
+    appState.set('background');
+    netInfo.connected = true;
     expect(await backgroundFetch.fire('turn')).toBe('turn');
     expect(seen).toEqual([true, [[1]]]);
   });

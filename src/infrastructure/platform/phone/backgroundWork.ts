@@ -1,7 +1,7 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch, { type HeadlessEvent } from 'react-native-background-fetch';
 import { sweepPlainCopies } from './plainCopies';
-import { refreshNetwork } from './signals';
+import { foreground, refreshNetwork } from './signals';
 
 function warn(error: unknown): void {
   console.warn('Background work stopped:', error instanceof Error ? error.message : error);
@@ -27,20 +27,32 @@ export function startBackgroundWork(sync: () => Promise<void>): void {
     else await takeTurn(taskId);
   });
 
-  BackgroundFetch.configure(
-    {
-      minimumFetchInterval: 15,
-      stopOnTerminate: false,
-      enableHeadless: true,
-      // Either of these would need a permission that the manifest removes.
-      startOnBoot: false,
-      forceAlarmManager: false,
-      requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
-    },
-    takeTurn,
-    BackgroundFetch.finish,
-    // iOS refuses when Background App Refresh is off. The app then syncs only while it is open.
-  ).catch(warn);
+  function askForTurns(): void {
+    BackgroundFetch.configure(
+      {
+        minimumFetchInterval: 15,
+        stopOnTerminate: false,
+        enableHeadless: true,
+        // Either of these would need a permission that the manifest removes.
+        startOnBoot: false,
+        forceAlarmManager: false,
+        requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+      },
+      takeTurn,
+      BackgroundFetch.finish,
+      // iOS refuses when Background App Refresh is off. The app then syncs only while it is open.
+    ).catch(warn);
+  }
+
+  // On Android, asking ends the turn under way, and a headless start happens inside one. iOS must ask to hear of its turn.
+  if (Platform.OS === 'ios' || foreground.isOn()) {
+    askForTurns();
+  } else {
+    const stopWaiting = foreground.subscribe((): void => {
+      stopWaiting();
+      askForTurns();
+    });
+  }
 
   sweep();
   AppState.addEventListener('change', sweep);
