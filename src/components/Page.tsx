@@ -59,7 +59,8 @@ export function PageFrame({
   };
   const goBack = (): void => (routes[0]?.key === key ? goHome(navigator) : navigator.goBack());
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-padding.paddingBottom} style={styles.fill}>
       <View className="flex-1 bg-background" style={padding}>
         <View
           className={`min-h-16 flex-row items-center gap-1 py-2 pr-2 ${stacked ? 'pl-1' : 'pl-4'} ${pageColumn(wide)}`}

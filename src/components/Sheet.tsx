@@ -33,7 +33,7 @@ export function Sheet({ title, onClose, children, scrolls = true }: SheetProps):
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
           <View
             className={`flex-1 items-center bg-black/60 ${wide ? 'justify-center' : 'justify-end'}`}
             style={{ paddingTop: insets.top + 24 }}

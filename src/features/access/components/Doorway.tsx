@@ -29,7 +29,7 @@ interface DoorwayProps {
 export function Doorway({ title, subtitle, children }: DoorwayProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
       <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
