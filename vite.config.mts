@@ -51,7 +51,8 @@ export default defineConfig({
   // Gesture Handler reaches into a .tsx file of Reanimated's, which must be prebundled with the rest.
   optimizeDeps: { exclude: ['@evolu/sqlite-wasm'], extensions: ['.tsx'] },
   build: {
-    rolldownOptions,
+    // The gesture handler loads these if it can. No screen uses them, and they would be a third of the app's code.
+    rolldownOptions: { ...rolldownOptions, external: /^react-native-(reanimated|worklets)(\/|$)/ },
     outDir: '../dist/web',
     emptyOutDir: true,
     reportCompressedSize: false,
