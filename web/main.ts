@@ -1,4 +1,5 @@
 import { config as configureZod } from 'zod/v4/core';
+import { browserStorage } from '../src/infrastructure/platform/browser/browserStorage';
 import { keepOfflineCopy, switchToNewestRelease } from './offlineCopy';
 import { becomeOnlyTab } from './tabLock';
 
@@ -21,6 +22,8 @@ async function startPage(): Promise<void> {
     showNotice('Bore Log Field is open in another tab', 'Use that tab, or close it and this one will carry on.'),
   );
   if (await switchToNewestRelease()) return window.location.reload();
+  // SQLite starts in its worker while this thread loads the screens.
+  browserStorage.warmUp();
   (await import('./mountApp')).mountApp();
   if (import.meta.env.PROD) await keepOfflineCopy();
 }

@@ -6,6 +6,7 @@ import { readSealed, removeSealed, writeSealed } from './sealedStore';
 import type { SqliteEngine } from './sqlite.worker';
 
 interface RunningEngine {
+  folder: string;
   worker: Worker;
   engine: Remote<SqliteEngine>;
   holdsDatabases: boolean;
@@ -36,7 +37,7 @@ async function startEngine(folder: string, triesLeft: number): Promise<RunningEn
     worker.onerror = (): void => reject(new Error('Part of the app did not load. Check the connection and reload.'));
   });
   try {
-    return { worker, engine, holdsDatabases: await Promise.race([engine.start(folder), failedToLoad]) };
+    return { folder, worker, engine, holdsDatabases: await Promise.race([engine.start(folder), failedToLoad]) };
   } catch (error) {
     worker.terminate();
     if (triesLeft === 1 || (error as Error).name !== 'NoModificationAllowedError') throw error;
@@ -57,19 +58,27 @@ async function folderKey(folder: string, holdsDatabases: boolean): Promise<strin
   return key;
 }
 
+interface BrowserStorage extends Pick<DevicePlatform, 'openDatabase' | 'setAsideLockedStorage' | 'vault'> {
+  /** Starts SQLite ahead of need. If that fails, `openDatabase` tries again and gives the reason. */
+  warmUp(): void;
+}
+
 /** Only for the tab that holds the tab lock (web/tabLock.ts). */
-function createBrowserStorage(): Pick<DevicePlatform, 'openDatabase' | 'setAsideLockedStorage' | 'vault'> {
+function createBrowserStorage(): BrowserStorage {
   const opening = new Mutex();
   let running: RunningEngine | null = null;
+  const started = async (): Promise<RunningEngine> =>
+    (running ??= await startEngine(FOLDER_PREFIX + (await currentFolderNumber()), START_TRIES));
 
   return {
+    warmUp: (): void => void opening.runExclusive(started).catch(() => undefined),
+
     openDatabase: (name: string): Promise<SqlConnection> =>
       opening.runExclusive(async () => {
-        const folder = FOLDER_PREFIX + (await currentFolderNumber());
-        running ??= await startEngine(folder, START_TRIES);
-        const { engine } = running;
-        const key = await folderKey(folder, running.holdsDatabases);
-        running.holdsDatabases = true;
+        const current = await started();
+        const { engine } = current;
+        const key = await folderKey(current.folder, current.holdsDatabases);
+        current.holdsDatabases = true;
         await engine.open(name, key);
         return {
           run: (sql: string, params: SqlValue[]): Promise<SqlValue[][]> => engine.run(name, sql, params),
