@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, SqlValue, Unsubscribe } from '../../domain/ports/platform';
 import { migrate } from './migrate';
@@ -12,9 +12,12 @@ export type Queries = SqliteRemoteDatabase;
  */
 const PAGE_CACHE_KB = 40_000;
 
-/** One user's encrypted database. Reads and transactions take turns, so none joins another's rollback. */
+/** A read takes one place, and a transaction takes them all. */
+const PLACES = 64;
+
+/** One user's encrypted database. Reads go side by side. A transaction goes alone, so nothing joins its rollback. */
 export class DeviceDatabase {
-  private readonly turn = new Mutex();
+  private readonly turn = new Semaphore(PLACES);
   private readonly listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   private readonly queries: Queries;
   private written = new Set<Topic>();
@@ -63,7 +66,7 @@ export class DeviceDatabase {
         await this.connection.run('rollback', []).catch(() => undefined);
         throw error;
       }
-    });
+    }, PLACES);
     if (written.size > 0) {
       this.listeners.forEach(listener => listener(written));
     }
@@ -76,6 +79,6 @@ export class DeviceDatabase {
   }
 
   close(): Promise<void> {
-    return this.turn.runExclusive(() => this.connection.close());
+    return this.turn.runExclusive(() => this.connection.close(), PLACES);
   }
 }

@@ -1,17 +1,18 @@
 import { sql } from 'drizzle-orm';
 import { Roster } from '../../domain/Roster';
 import type { Queries } from './DeviceDatabase';
-import { assignments, companies, divisions, users, workOrders } from './schema';
+import * as schema from './schema';
 
 export async function loadRoster(queries: Queries): Promise<Roster> {
-  return new Roster({
-    companies: await queries.select().from(companies),
-    divisions: await queries.select().from(divisions),
-    users: await queries.select().from(users),
-    workOrders: await queries.select().from(workOrders),
-    assignments: await queries
+  const [companies, divisions, users, workOrders, assignments] = await Promise.all([
+    queries.select().from(schema.companies),
+    queries.select().from(schema.divisions),
+    queries.select().from(schema.users),
+    queries.select().from(schema.workOrders),
+    queries
       .select()
-      .from(assignments)
+      .from(schema.assignments)
       .orderBy(sql`rowid`),
-  });
+  ]);
+  return new Roster({ companies, divisions, users, workOrders, assignments });
 }

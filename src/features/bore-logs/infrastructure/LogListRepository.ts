@@ -52,16 +52,17 @@ export class LogListRepository {
     const order = ORDERS[filter.order ?? 'newest'];
     const rows = await this.database.read(async queries => {
       // An index is in date order only within one status, so each status offers its own first few.
-      const candidates: string[] = [];
-      for (const status of filter.statuses ?? STATUSES) {
-        const found = await queries
-          .select({ id: logs.id, log_date: logs.log_date, submitted_at: logs.submitted_at })
-          .from(logs)
-          .where(matching({ ...filter, statuses: [status] }))
-          .orderBy(...order)
-          .limit(limit);
-        candidates.push(...found.map(row => row.id));
-      }
+      const found = await Promise.all(
+        (filter.statuses ?? STATUSES).map(status =>
+          queries
+            .select({ id: logs.id, log_date: logs.log_date, submitted_at: logs.submitted_at })
+            .from(logs)
+            .where(matching({ ...filter, statuses: [status] }))
+            .orderBy(...order)
+            .limit(limit),
+        ),
+      );
+      const candidates = found.flat().map(row => row.id);
       return candidates.length === 0
         ? []
         : queries
