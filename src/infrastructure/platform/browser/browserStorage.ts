@@ -67,15 +67,15 @@ interface BrowserStorage extends Pick<DevicePlatform, 'openDatabase' | 'setAside
 function createBrowserStorage(): BrowserStorage {
   const opening = new Mutex();
   let running: RunningEngine | null = null;
-  const started = async (): Promise<RunningEngine> =>
-    (running ??= await startEngine(FOLDER_PREFIX + (await currentFolderNumber()), START_TRIES));
+  const started = async (tries: number): Promise<RunningEngine> =>
+    (running ??= await startEngine(FOLDER_PREFIX + (await currentFolderNumber()), tries));
 
   return {
-    warmUp: (): void => void opening.runExclusive(started).catch(() => undefined),
+    warmUp: (): void => void opening.runExclusive(() => started(1)).catch(() => undefined),
 
     openDatabase: (name: string): Promise<SqlConnection> =>
       opening.runExclusive(async () => {
-        const current = await started();
+        const current = await started(START_TRIES);
         const { engine } = current;
         const key = await folderKey(current.folder, current.holdsDatabases);
         current.holdsDatabases = true;
