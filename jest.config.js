@@ -30,7 +30,11 @@ function phoneProject(platform) {
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
     resolver: '<rootDir>/tests/phone/resolver.js',
-    moduleNameMapper: { ...phonePreset.moduleNameMapper, '\\.css$': '<rootDir>/tests/phone/noStyles.js' },
+    moduleNameMapper: {
+      ...phonePreset.moduleNameMapper,
+      '/installUIRuntimeBindings(\\.js)?$': '<rootDir>/tests/phone/native/uiRuntime.js',
+      '\\.css$': '<rootDir>/tests/phone/noStyles.js',
+    },
     transform: { ...phonePreset.transform, '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
     setupFiles: [...phonePreset.setupFiles, 'react-native-gesture-handler/jestSetup'],

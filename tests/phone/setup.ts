@@ -6,6 +6,7 @@ import { files } from './native/files';
 import { htmlToPdf } from './native/htmlToPdf';
 import { keychain } from './native/keychain';
 import { netInfo } from './native/netInfo';
+import { networking } from './native/networking';
 import { pdfThumbnail } from './native/pdfThumbnail';
 import { share } from './native/share';
 import { sqlite } from './native/sqlite';
@@ -33,6 +34,9 @@ Object.assign(NativeModules, {
   RNKeychainManager: keychain.module,
   RNShare: share.module,
 });
+Object.assign(NativeModules.Networking, networking);
+// eslint-disable-next-line @react-native/no-deep-imports -- a global on a phone, with no top-level export
+Object.assign(globalThis, { XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default });
 if (Platform.OS === 'android') {
   for (const dialog of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
     NativeModules[dialog] = { open: jest.fn(), dismiss: jest.fn() };

@@ -1,0 +1,2 @@
+// Joins gestures to the worklets runtime, which is C++.
+exports.installUIRuntimeBindings = () => undefined;
