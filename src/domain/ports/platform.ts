@@ -11,7 +11,7 @@ export interface IdSource {
 
 export type SqlValue = string | number | null | Uint8Array;
 
-/** One open, encrypted SQLite database, with durable commits. Calls never overlap. */
+/** One open, encrypted SQLite database, with durable commits. Only reads overlap. */
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays; blobs come back as Uint8Array. */
   run(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;

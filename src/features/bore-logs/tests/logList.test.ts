@@ -34,7 +34,15 @@ test('a row is marked as waiting exactly while it has queued writes, and carries
   const { id } = await phone.draft(world.content({ drilled_ft: 400.25 }));
   await phone.submit(id);
   expect(await list(phone, {})).toMatchObject([
-    { id, status: 'submitted', waiting: true, late: false, copy_of: null, drilled_ft: 400.25, span: { from: 0, to: 400 } },
+    {
+      id,
+      status: 'submitted',
+      waiting: true,
+      late: false,
+      copy_of: null,
+      drilled_ft: 400.25,
+      span: { from: 0, to: 400 },
+    },
   ]);
   await phone.sync();
   const truck = await world.deviceOf(world.supervisor);
