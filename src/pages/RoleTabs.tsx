@@ -50,6 +50,8 @@ export function RoleTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        // The bar's height is fixed and five labels share its width, so large text would clip them.
+        tabBarAllowFontScaling: false,
         tabBarPosition: wide ? 'left' : 'bottom',
         tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
         tabBarActiveTintColor: palette.info,
