@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// First, since it speeds up only the schemas that are built after it.
+import 'zod/compile';
 import { join } from 'node:path';
 import { program } from 'commander';
 import { description, version } from '../../package.json';

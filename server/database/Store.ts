@@ -81,7 +81,7 @@ export class Store {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await nextTurn();
+      await this.gather();
       const batch = this.waiting.splice(0, 1);
       try {
         const answers = await transact(this.db, this.engine.beginWrite, db => this.runBatch(db, batch));
@@ -91,6 +91,15 @@ export class Store {
       }
     }
     this.draining = undefined;
+  }
+
+  /** Lets writes join for as long as each turn of the event loop brings more, since a commit costs as much as several. */
+  private async gather(): Promise<void> {
+    let gathered;
+    do {
+      gathered = this.waiting.length;
+      await nextTurn();
+    } while (this.waiting.length > gathered && this.waiting.length < WORK_PER_COMMIT);
   }
 
   /** Adds waiting writes to `batch` as it goes. Gives what to tell each of them after the commit. */

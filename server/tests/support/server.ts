@@ -1,3 +1,5 @@
+// As the command line does.
+import 'zod/compile';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { buildApp, CHEAP_PASSWORDS } from '../../app';
