@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LIMITS } from '../../src/domain/limits';
 import { parseJson } from '../../src/domain/parseJson';
@@ -75,10 +76,15 @@ export function acceptPdf(app: FastifyInstance): void {
 const WORTH_COMPRESSING = 512;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
-/** Compresses at once: queued for the thread pool, hundreds of pages would wait in memory uncompressed. */
-export function sendJsonText(request: FastifyRequest, reply: FastifyReply, json: string): FastifyReply {
-  reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-  return json.length >= WORTH_COMPRESSING && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')
-    ? reply.header('content-encoding', 'gzip').send(gzipSync(json))
-    : reply.send(json);
+/** Room for a whole page, since the compressing thread waits for the main one between chunks. */
+const COMPRESSED_PAGE_BYTES = 2 ** 19;
+
+const compress = promisify(gzip);
+
+/** The body to answer with. It is compressed on another thread, so that other requests go on meanwhile. */
+export async function encodeJson(request: FastifyRequest, reply: FastifyReply, json: string): Promise<string | Buffer> {
+  const compressed = json.length >= WORTH_COMPRESSING && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '');
+  const body = compressed ? await compress(json, { chunkSize: Math.min(json.length, COMPRESSED_PAGE_BYTES) }) : json;
+  reply.type('application/json; charset=utf-8').headers(compressed ? { 'content-encoding': 'gzip' } : {});
+  return body;
 }

@@ -1,8 +1,10 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { Semaphore } from 'async-mutex';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { parseOrRefuse } from '../../src/domain/refusal';
 import { pullPageSchema, pullQuerySchema, pushReplySchema, pushRequestSchema } from '../../src/domain/syncWire';
 import { isSyncNews, noteSync, noteWaiting, waitingCountOf } from '../accounts/devices';
-import { acceptJson, readJson, sendJsonText } from '../http/bodies';
+import type { Db } from '../database/tables';
+import { acceptJson, encodeJson, readJson } from '../http/bodies';
 import { write, type Context } from '../http/context';
 import { route } from '../http/route';
 import { checkCursorForm } from './cursor';
@@ -10,7 +12,13 @@ import { pull } from './pull';
 import { correctionsOf } from './pullLogs';
 import { applyPush, recordsOf, visibleRows } from './push';
 
-async function answerPull(context: Context, request: FastifyRequest): Promise<string> {
+/** So that hundreds of pages never wait in memory to be compressed. */
+const ANSWERS_AT_ONCE = 8;
+
+/** Reads an answer, as JSON. */
+type Answer = (db: Db) => Promise<string>;
+
+async function takePull(context: Context, request: FastifyRequest): Promise<Answer> {
   const query = parseOrRefuse(pullQuerySchema, request.query);
   const waiting = waitingCountOf(request);
   if (isSyncNews(request.caller, waiting, context.now())) {
@@ -19,10 +27,10 @@ async function answerPull(context: Context, request: FastifyRequest): Promise<st
       request.log.error({ reason: error.message }, 'A sync could not be noted'),
     );
   }
-  return context.store.read(db => pull(db, request.caller.id, query, context.now()));
+  return db => pull(db, request.caller.id, query, context.now());
 }
 
-async function answerPush(context: Context, request: FastifyRequest): Promise<string> {
+async function takePush(context: Context, request: FastifyRequest): Promise<Answer> {
   const { caller } = request;
   const { push, query, pushed } = await write(context, async change => {
     const input = parseOrRefuse(pushRequestSchema, readJson(request, request.body as Buffer | undefined));
@@ -37,7 +45,7 @@ async function answerPush(context: Context, request: FastifyRequest): Promise<st
     }
     return { push: input, query: wantedPage, pushed: result };
   });
-  return context.store.read(async db => {
+  return async db => {
     const rows = await visibleRows(db, pushed);
     const corrections = await correctionsOf(db, rows);
     const page = query && (await pull(db, caller.id, query, context.now(), new Set(rows.map(row => row.id))));
@@ -48,17 +56,22 @@ async function answerPush(context: Context, request: FastifyRequest): Promise<st
       page && `"page":${page}`,
     ];
     return `{${members.filter(Boolean).join(',')}}`;
-  });
+  };
 }
 
 export function syncRoutes(app: FastifyInstance, context: Context): void {
+  const answering = new Semaphore(ANSWERS_AT_ONCE);
+  const answer = (take: typeof takePull) => async (request: FastifyRequest, reply: FastifyReply) => {
+    const read = await take(context, request);
+    return answering.runExclusive(async () => encodeJson(request, reply, await context.store.read(read)));
+  };
   // A push stays compressed until its turn to be written, so that hundreds can wait in little memory.
   acceptJson(app, (_request, body) => body);
   route(
     app,
     'GET /sync/pull',
     { summary: 'One page of what changed for you', access: 'user', query: pullQuerySchema, reply: pullPageSchema },
-    async (request, reply) => sendJsonText(request, reply, await answerPull(context, request)),
+    answer(takePull),
   );
   route(
     app,
@@ -69,6 +82,6 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
       body: pushRequestSchema,
       reply: pushReplySchema,
     },
-    async (request, reply) => sendJsonText(request, reply, await answerPush(context, request)),
+    answer(takePush),
   );
 }
