@@ -16,6 +16,7 @@ import { addUp, NO_LOGS, type KeyedTally, type PersonTally, type Tally } from '.
 import { logsOf, type LogTable } from './logConditions';
 
 type GroupColumn = 'author_id' | 'approver_id' | 'work_order_id' | 'log_date';
+type GroupRow = [key: string, days: number, logs: number, drilled: number, installed: number];
 
 const orZero = (value: SQLWrapper): SQL<number> => sql<number>`coalesce(${value}, 0)`;
 const keyOf = (column: SQLWrapper): SQL<string> => sql<string>`coalesce(${column}, '')`;
@@ -83,14 +84,16 @@ class DrizzleProductionLedger implements ProductionLedger {
     const merged = new Map<string, PersonTally>();
     for (const slice of await this.slicesOf(selection)) {
       const { logs, where } = logsOf({ ...selection, ...slice }, group);
-      const rows = await this.queries
-        .select({ key: keyOf(logs[column]), ...sums(logs), days: countDistinct(logs.log_date) })
+      // As plain values: Drizzle takes longer to make objects of a month's rows than SQLite takes to sum them.
+      const rows = (await this.queries
+        .select({ key: keyOf(logs[column]), days: countDistinct(logs.log_date), ...sums(logs) })
         .from(logs)
         .where(where)
-        .groupBy(logs[column]);
-      for (const row of rows) {
-        const sofar = merged.get(row.key);
-        merged.set(row.key, sofar ? { key: row.key, ...addUp([sofar, row]), days: sofar.days + row.days } : row);
+        .groupBy(logs[column])
+        .values()) as GroupRow[];
+      for (const [key, days, logCount, drilled, installed] of rows) {
+        const [tally, sofar] = [{ logs: logCount, drilled, installed }, merged.get(key)];
+        merged.set(key, { key, ...addUp([sofar ?? NO_LOGS, tally]), days: (sofar?.days ?? 0) + days });
       }
     }
     return [...merged.values()];
