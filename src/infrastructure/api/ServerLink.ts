@@ -28,6 +28,8 @@ export class ServerLink {
     this.http = axios.create({
       timeout: TIMEOUT_MS,
       validateStatus: null,
+      // Shorter than axios's own list, which the server does not read.
+      headers: { Accept: '*/*' },
       ...(server.transport && { adapter: server.transport }),
     });
     this.http.interceptors.request.use(request => {

@@ -5,6 +5,7 @@ import type { Actor } from '../../domain/permissions';
 import type { HeldLog, LogLedger, LogStore } from '../../domain/ports/logStore';
 import type { Notice } from '../../domain/queue/notice';
 import type { SyncItem } from '../../domain/queue/syncItem';
+import { builtOnce } from './builtOnce';
 import { isAmong, upsertRows } from './bulk';
 import type { DeviceDatabase, Queries } from './DeviceDatabase';
 import { logRow } from './logRow';
@@ -19,6 +20,36 @@ import {
   workingLogs,
 } from './schema';
 
+const selectConfirmed = builtOnce(queries =>
+  queries
+    .select({ record: confirmedLogs.record })
+    .from(confirmedLogs)
+    .where(eq(confirmedLogs.id, sql.placeholder('logId'))),
+);
+const selectWorking = builtOnce(queries =>
+  queries
+    .select({ record: workingLogs.record, deleted: workingLogs.deleted })
+    .from(workingLogs)
+    .where(eq(workingLogs.id, sql.placeholder('logId'))),
+);
+const selectItems = builtOnce(queries =>
+  queries
+    .select()
+    .from(syncItems)
+    .where(isAmong(syncItems.record_id, sql.placeholder('logIds')))
+    .orderBy(syncItems.position),
+);
+const selectOwner = builtOnce(queries =>
+  queries
+    .select({ role: users.role, assignment: assignments.id })
+    .from(users)
+    .leftJoin(
+      assignments,
+      and(eq(assignments.user_id, users.id), eq(assignments.work_order_id, sql.placeholder('orderId'))),
+    )
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
 export class DrizzleLogLedger implements LogLedger {
   constructor(
     protected readonly queries: Queries,
@@ -26,16 +57,8 @@ export class DrizzleLogLedger implements LogLedger {
   ) {}
 
   async hold(logId: string): Promise<HeldLog> {
-    const confirmedRow = await this.queries
-      .select({ record: confirmedLogs.record })
-      .from(confirmedLogs)
-      .where(eq(confirmedLogs.id, logId))
-      .get();
-    const workingRow = await this.queries
-      .select({ record: workingLogs.record, deleted: workingLogs.deleted })
-      .from(workingLogs)
-      .where(eq(workingLogs.id, logId))
-      .get();
+    const confirmedRow = await selectConfirmed(this.queries).get({ logId });
+    const workingRow = await selectWorking(this.queries).get({ logId });
     const confirmed = confirmedRow && unpackLog(confirmedRow.record);
     const working = workingRow && unpackLog(workingRow.record);
     const shown = workingRow?.deleted ? undefined : (working ?? confirmed);
@@ -43,12 +66,7 @@ export class DrizzleLogLedger implements LogLedger {
   }
 
   async actorOn(workOrderId: string | null): Promise<Actor> {
-    const owner = await this.queries
-      .select({ role: users.role, assignment: assignments.id })
-      .from(users)
-      .leftJoin(assignments, and(eq(assignments.user_id, users.id), eq(assignments.work_order_id, workOrderId ?? '')))
-      .where(eq(users.id, this.ownerId))
-      .get();
+    const owner = await selectOwner(this.queries).get({ orderId: workOrderId ?? '', userId: this.ownerId });
     if (!owner) {
       throw new Error('The signed-in user is missing from this device');
     }
@@ -86,12 +104,7 @@ export class DrizzleLogLedger implements LogLedger {
   }
 
   async itemsOf(logIds: string[]): Promise<SyncItem[]> {
-    const rows = await this.queries
-      .select()
-      .from(syncItems)
-      .where(isAmong(syncItems.record_id, logIds))
-      .orderBy(syncItems.position);
-    return rows as SyncItem[];
+    return (await selectItems(this.queries).all({ logIds: JSON.stringify(logIds) })) as SyncItem[];
   }
 
   confirmLogs(logs: PackedLog[]): Promise<void> {

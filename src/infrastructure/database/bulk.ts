@@ -1,11 +1,12 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, Placeholder, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Queries } from './DeviceDatabase';
 
 /* Many rows travel as one JSON parameter: one crossing to the native side, and no limit on their number. */
 
-export function isAmong(column: SQLWrapper, values: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+/** A placeholder stands for the list as JSON. */
+export function isAmong(column: SQLWrapper, values: readonly string[] | Placeholder): SQL {
+  return sql`${column} in (select value from json_each(${values instanceof Placeholder ? values : JSON.stringify(values)}))`;
 }
 
 /** Inserts rows, replacing those with the same `id`; with `where`, only those for which it holds. */

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { SyncPosition } from '../../domain/queue/syncPosition';
+import { builtOnce } from './builtOnce';
 import type { Queries } from './DeviceDatabase';
 import { settings } from './schema';
 
@@ -21,11 +22,24 @@ export interface Settings {
   accounts: KnownAccount[];
 }
 
+const selectSetting = builtOnce(queries =>
+  queries
+    .select({ value: settings.value })
+    .from(settings)
+    .where(eq(settings.key, sql.placeholder('key'))),
+);
+const upsertSetting = builtOnce(queries =>
+  queries
+    .insert(settings)
+    .values({ key: sql.placeholder('key'), value: sql.placeholder('value') })
+    .onConflictDoUpdate({ target: settings.key, set: { value: sql`excluded.value` } }),
+);
+
 export async function readSetting<Key extends keyof Settings>(
   queries: Queries,
   key: Key,
 ): Promise<Settings[Key] | null> {
-  const row = await queries.select({ value: settings.value }).from(settings).where(eq(settings.key, key)).get();
+  const row = await selectSetting(queries).get({ key });
   return (row?.value ?? null) as Settings[Key] | null;
 }
 
@@ -34,5 +48,5 @@ export async function writeSetting<Key extends keyof Settings>(
   key: Key,
   value: Settings[Key] | null,
 ): Promise<void> {
-  await queries.insert(settings).values({ key, value }).onConflictDoUpdate({ target: settings.key, set: { value } });
+  await upsertSetting(queries).run({ key, value });
 }

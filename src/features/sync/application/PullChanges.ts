@@ -14,22 +14,23 @@ export class PullChanges {
 
   constructor(private readonly context: SyncContext) {}
 
-  /** `first` is a page that came with a push. */
-  async run(first?: PullPage): Promise<void> {
+  /** `first` is a page that came with a push. Gives the epoch of the last page. */
+  async run(first?: PullPage): Promise<string> {
     const { store } = this.context;
     const [position, outline] = await store.read(
       async ledger => [await ledger.position(), await ledger.outline()] as const,
     );
     const waitingLogs = countWaitingLogs(outline);
-    let page: PullPage | undefined = first ?? (await this.fetch(position?.cursor, waitingLogs, !position?.complete));
-    while (page) {
-      const arrived: PullPage = page;
+    let page = first ?? (await this.fetch(position?.cursor, waitingLogs, !position?.complete));
+    for (;;) {
+      const arrived = page;
       // The next page travels while this one is being stored.
-      const next: Promise<PullPage> | undefined = arrived.has_more
-        ? this.fetch(arrived.cursor, waitingLogs, true)
-        : undefined;
+      const next = arrived.has_more ? this.fetch(arrived.cursor, waitingLogs, true) : undefined;
       next?.catch(() => undefined);
       await store.write(ledger => this.store(ledger, arrived));
+      if (!next) {
+        return arrived.epoch;
+      }
       page = await next;
     }
   }

@@ -3,7 +3,9 @@ import { createActor, type Actor } from 'xstate';
 import { explain } from '../../../domain/explain';
 import type { Unsubscribe } from '../../../domain/ports/platform';
 import type { SyncActivity, SyncControl } from '../../../domain/ports/syncControl';
+import type { SyncPosition } from '../../../domain/queue/syncPosition';
 import { Refusal } from '../../../domain/refusal';
+import type { PullPage } from '../../../domain/syncWire';
 import { backoffAfter, waitBeforeTry } from '../domain/backoff';
 import { scheduleMachine, SYNC_INTERVAL_MS } from '../domain/scheduleMachine';
 import { releaseStranded } from './advance';
@@ -114,26 +116,24 @@ export class SyncEngine implements SyncControl {
       return false;
     }
     this.show({ ...this.current, running: true });
-    if (!position?.rechecking) {
-      try {
-        await this.pull.run(await this.push.run({ ignoreBackoff, pull: { since: position?.cursor } }));
-      } catch (error) {
-        if (!(error instanceof Refusal && error.code === 'epoch_changed')) {
-          throw error;
-        }
-        await this.pull.run();
-      }
-    } else {
-      await this.pull.run();
-    }
-    if (
-      position &&
-      (position.rechecking || position.epoch !== (await store.read(ledger => ledger.position()))?.epoch)
-    ) {
+    const epoch = await this.pull.run(position?.rechecking ? undefined : await this.pushFirst(position, ignoreBackoff));
+    if (position && (position.rechecking || position.epoch !== epoch)) {
       // The server was restored, and the pull has queued whatever it lacks.
       await this.push.run({ ignoreBackoff: true });
     }
     return true;
+  }
+
+  /** Gives the page that came with the push, if one did. A restored server takes no push until it has been pulled from. */
+  private async pushFirst(position: SyncPosition | null, ignoreBackoff: boolean): Promise<PullPage | undefined> {
+    try {
+      return await this.push.run({ ignoreBackoff, pull: { since: position?.cursor } });
+    } catch (error) {
+      if (error instanceof Refusal && error.code === 'epoch_changed') {
+        return undefined;
+      }
+      throw error;
+    }
   }
 
   private async untilNextSync(): Promise<number> {

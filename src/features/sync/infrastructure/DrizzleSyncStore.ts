@@ -4,6 +4,7 @@ import { unpackLog } from '../../../domain/packedLog';
 import type { Unsubscribe } from '../../../domain/ports/platform';
 import type { SyncPosition } from '../../../domain/queue/syncPosition';
 import type { Entity, PullPage } from '../../../domain/syncWire';
+import { builtOnce } from '../../../infrastructure/database/builtOnce';
 import { isAmong, upsertRows } from '../../../infrastructure/database/bulk';
 import type { DeviceDatabase } from '../../../infrastructure/database/DeviceDatabase';
 import { DrizzleLogLedger } from '../../../infrastructure/database/DrizzleLogStore';
@@ -37,14 +38,15 @@ const PLAIN_TABLES = {
 const WRITE_OVERHEAD_BYTES = 200;
 const RECHECKS_AT_A_TIME = 200;
 
+const selectOutline = builtOnce(queries => {
+  const { id, record_id, op, state, attempts, next_try_at, payload, position } = syncItems;
+  const bytes = sql<number>`length(${payload}) + ${WRITE_OVERHEAD_BYTES}`;
+  return queries.select({ id, record_id, op, state, attempts, next_try_at, bytes }).from(syncItems).orderBy(position);
+});
+
 class DrizzleSyncLedger extends DrizzleLogLedger implements SyncLedger {
   outline(): Promise<ItemOutline[]> {
-    const { id, record_id, op, state, attempts, next_try_at, payload, position } = syncItems;
-    const bytes = sql<number>`length(${payload}) + ${WRITE_OVERHEAD_BYTES}`;
-    return this.queries
-      .select({ id, record_id, op, state, attempts, next_try_at, bytes })
-      .from(syncItems)
-      .orderBy(position);
+    return selectOutline(this.queries).all();
   }
 
   position(): Promise<SyncPosition | null> {
