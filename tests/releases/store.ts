@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { backUp } from '../../server/cli/backup/backUp';
 import { version } from '../../package.json';
 import { faults, World } from '../support';
+import { storeBrowser } from './storeBrowser';
 
 /** Stores this release's server and device databases, with sample logs in every state, for later releases to open. */
 async function storeRelease(folder: string) {
@@ -38,6 +39,7 @@ async function storeRelease(folder: string) {
     cpSync(join(world.directory, 'device-0', file), join(folder, 'device-0', file));
   }
   await world.end();
+  await storeBrowser(join(folder, 'browser'));
 }
 
 storeRelease(join('tests/releases', version));

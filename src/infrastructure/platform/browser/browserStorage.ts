@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { wrap, type Remote } from 'comlink';
-import { StorageLockedError } from '../../../domain/ports/platform';
 import type { DevicePlatform, SqlConnection, SqlValue } from '../../../domain/ports/platform';
+import { databaseKey } from './databaseKey';
 import { readSealed, removeSealed, writeSealed } from './sealedStore';
 import type { SqliteEngine } from './sqlite.worker';
 
@@ -9,7 +9,6 @@ interface RunningEngine {
   folder: string;
   worker: Worker;
   engine: Remote<SqliteEngine>;
-  holdsDatabases: boolean;
 }
 
 const SESSION = 'session';
@@ -17,7 +16,7 @@ const FOLDER_PREFIX = 'databases-';
 const START_TRIES = 20;
 const START_PAUSE_MS = 250;
 
-/** Databases live in numbered folders, each under a key of its own. The highest is in use; the rest were set aside. */
+/** Databases live in numbered folders. The highest is in use; the rest were set aside. */
 async function currentFolderNumber(): Promise<number> {
   const root = (await navigator.storage.getDirectory()) as FileSystemDirectoryHandle & {
     keys(): AsyncIterable<string>;
@@ -37,25 +36,14 @@ async function startEngine(folder: string, triesLeft: number): Promise<RunningEn
     worker.onerror = (): void => reject(new Error('Part of the app did not load. Check the connection and reload.'));
   });
   try {
-    return { folder, worker, engine, holdsDatabases: await Promise.race([engine.start(folder), failedToLoad]) };
+    await Promise.race([engine.start(folder), failedToLoad]);
+    return { folder, worker, engine };
   } catch (error) {
     worker.terminate();
     if (triesLeft === 1 || (error as Error).name !== 'NoModificationAllowedError') throw error;
     await new Promise(resolve => setTimeout(resolve, START_PAUSE_MS));
     return startEngine(folder, triesLeft - 1);
   }
-}
-
-async function folderKey(folder: string, holdsDatabases: boolean): Promise<string> {
-  const stored = await readSealed(folder).catch((cause: unknown) => {
-    throw new StorageLockedError('The key to the stored data cannot be read.', { cause });
-  });
-  if (stored !== null) return stored;
-  if (holdsDatabases) throw new StorageLockedError('The key to the stored data is gone.');
-  const bytes = crypto.getRandomValues(new Uint8Array(32));
-  const key = Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
-  await writeSealed('add', folder, key);
-  return key;
 }
 
 interface BrowserStorage extends Pick<DevicePlatform, 'openDatabase' | 'setAsideLockedStorage' | 'vault'> {
@@ -75,11 +63,8 @@ function createBrowserStorage(): BrowserStorage {
 
     openDatabase: (name: string): Promise<SqlConnection> =>
       opening.runExclusive(async () => {
-        const current = await started(START_TRIES);
-        const { engine } = current;
-        const key = await folderKey(current.folder, current.holdsDatabases);
-        current.holdsDatabases = true;
-        await engine.open(name, key);
+        const { engine, folder } = await started(START_TRIES);
+        await engine.open(name, await databaseKey(folder, name, () => engine.saltOf(name)));
         return {
           run: (sql: string, params: SqlValue[]): Promise<SqlValue[][]> => engine.run(name, sql, params),
           close: (): Promise<void> => engine.close(name),

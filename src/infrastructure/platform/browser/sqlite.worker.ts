@@ -14,6 +14,9 @@ FileSystemDirectoryHandle.prototype.removeEntry = async function (
 
 /** The database, its write-ahead log, and room for a journal and a temporary file. */
 const FILES_TO_OPEN_ONE = 4;
+const SALT_BYTES = 16;
+
+const fileOf = (name: string): string => `/${encodeURIComponent(name)}.db`;
 
 type WithCiphers = Sqlite3Static['capi'] & { sqlite3mc_vfs_create(vfs: string, makeDefault: number): number };
 
@@ -22,22 +25,27 @@ let pool: SAHPoolUtil;
 const databases = new Map<string, Database>();
 
 const engine = {
-  /** Takes hold of the folder's files, and says whether there is a database among them. */
-  async start(directory: string): Promise<boolean> {
+  /** Takes hold of the folder's files. */
+  async start(directory: string): Promise<void> {
     sqlite = await initSqlite();
     pool = await sqlite.installOpfsSAHPoolVfs({ directory });
     (sqlite.capi as WithCiphers).sqlite3mc_vfs_create('opfs-sahpool', 0);
-    return pool.getFileCount() > 0;
+  },
+
+  /** The first bytes of a database's file, or null if nothing has been written to it. */
+  async saltOf(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
+    const bytes = pool.getFileNames().includes(fileOf(name)) ? await pool.exportFile(fileOf(name)) : null;
+    return bytes?.length ? bytes.slice(0, SALT_BYTES) : null;
   },
 
   async open(name: string, keyHex: string): Promise<void> {
     // The pool has no file locks, so two connections to one file would corrupt it.
     if (databases.has(name)) throw new Error(`The database ${name} is already open.`);
     await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_TO_OPEN_ONE);
-    const filename = `/${encodeURIComponent(name)}.db`;
-    const database = new sqlite.oo1.DB({ filename, flags: 'c', vfs: 'multipleciphers-opfs-sahpool' });
+    const database = new sqlite.oo1.DB({ filename: fileOf(name), flags: 'c', vfs: 'multipleciphers-opfs-sahpool' });
     try {
-      database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'";`);
+      // This build takes SQLCipher's x'…' for a passphrase, and would spend a third of a second on it.
+      database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = 'raw:${keyHex}';`);
       // The pool always reports a rollback journal as in use, so one left by a closed tab would never be played
       // back. A write-ahead log is recovered, and needs exclusive locking where there is no shared memory.
       database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
