@@ -38,14 +38,14 @@ export async function pull(
   const directory = meta.directory_seq > from.directory ? await pullDirectory(db, viewer, from) : { items: [] };
   let logs: LogPage = { rows: [], removed: [], upTo: directory.upTo === undefined ? undefined : from.logs };
   if (directory.upTo === undefined && meta.counter > from.logs) {
-    logs = await pullLogs(db, viewer, from, query.limit ?? DEFAULT_LIMIT);
+    logs = await pullLogs(db, viewer, from, meta.counter, query.limit ?? DEFAULT_LIMIT);
   }
 
   const has_more = logs.upTo !== undefined;
   const to = { ...from, logs: logs.upTo ?? meta.counter, directory: directory.upTo ?? meta.counter, remaining: 0 };
   if (has_more) {
     const left = from.remaining - logs.rows.length - logs.removed.length;
-    to.remaining = left > 0 ? left : await countDueLogs(db, viewer, to);
+    to.remaining = left > 0 ? left : await countDueLogs(db, viewer, to, meta.counter);
   }
 
   const named = new Set(logs.rows.flatMap(row => row.people.split(',')));

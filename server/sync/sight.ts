@@ -19,6 +19,9 @@ export function notTheirOwn(userId: string): Condition {
   return sql`author_id <> ${userId} and coalesce(approver_id, '') <> ${userId}`;
 }
 
+/** The place, among `waysToSee`, of the one that goes through the person's work orders. */
+export const THROUGH_ORDERS = 2;
+
 /** The ways in which a person sees a log. Each has an index, and no log meets two. */
 export function waysToSee({ id, role }: Person): Condition[] {
   return role === 'admin'

@@ -50,6 +50,19 @@ test("a new assignment brings the order's history in pages, each log once, count
   }
 });
 
+test("every page of a long pull is full, however its logs lie among other people's", async () => {
+  const logs = await addLogs(3, 'approved');
+  await addLogs(150, 'draft');
+  logs.push(...(await addLogs(17, 'approved')));
+  const mirror = new Mirror(s.billing);
+  const pages = [];
+  while (pages.at(-1)?.has_more !== false) {
+    pages.push(await mirror.page(2));
+  }
+  expect(pages.map(page => page.bore_logs.length)).toEqual(Array(10).fill(2));
+  expect(mirror.sent.sort()).toEqual(idsOf(logs));
+});
+
 test('a page is cut short by its bytes', async () => {
   const stations = Array.from({ length: 2000 }, () => ({ note: 'x'.repeat(200) }));
   const logs = await addLogs(6, 'draft', { stations });
