@@ -7,11 +7,31 @@ import { rnw } from 'vite-plugin-rnw';
 
 const sqlAsText: Plugin = {
   name: 'sql-as-text',
-  transform: (sql, id) => (id.endsWith('.sql') ? `export default ${JSON.stringify(sql)};` : null),
+  transform: (sql, id) => (id.endsWith('.sql') ? { code: `export default ${JSON.stringify(sql)};`, map: null } : null),
 };
 
 /** After `rnw`, which makes it `window`, and a worker has none. */
 const globalEverywhere: Plugin = { name: 'global-everywhere', config: () => ({ define: { global: 'globalThis' } }) };
+
+/**
+ * The app is one classic script. Chromium compiles such a script whole when the service worker stores it, and keeps
+ * the result. A module it compiles again at a start, which takes longer than running it. Plain ASCII decodes fastest.
+ */
+const classicScript: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  config: () => ({
+    build: {
+      cssCodeSplit: false,
+      modulePreload: false,
+      rolldownOptions: {
+        output: { format: 'iife', strict: true, minify: { codegen: { asciiOnly: true } } },
+        transform: { define: { 'import.meta.url': 'location.href', 'import.meta.resolve': 'undefined' } },
+      },
+    },
+  }),
+  transformIndexHtml: html => html.replace('<script type="module" crossorigin', '<script defer'),
+};
 
 const rolldownOptions = { checks: { bundlerTimings: false } };
 
@@ -22,6 +42,7 @@ export default defineConfig({
     rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
     globalEverywhere,
     sqlAsText,
+    classicScript,
     VitePWA({
       // web/offlineCopy.ts registers the service worker, and decides when a new one takes over.
       injectRegister: false,

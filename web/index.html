@@ -12,6 +12,9 @@
     <title>Bore Log Field</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="preload" href="./fonts/Inter-Regular.woff2" as="font" crossorigin />
+    <link rel="preload" href="./fonts/Inter-SemiBold.woff2" as="font" crossorigin />
+    <link rel="preload" href="./fonts/Inter-Bold.woff2" as="font" crossorigin />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

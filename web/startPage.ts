@@ -23,7 +23,7 @@ async function startPage(): Promise<void> {
   );
   if (await switchToNewestRelease()) return window.location.reload();
   // SQLite starts in its worker while this thread loads the screens.
-  browserStorage.warmUp();
+  await browserStorage.warmUp();
   (await import('./mountApp')).mountApp();
   if (import.meta.env.PROD) await keepOfflineCopy();
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePalette, type Ink } from './theme';
 
@@ -12,10 +12,8 @@ interface IconProps {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ glyph: Drawing, ink = 'subtle', size = 20 }: IconProps): ReactElement {
-  return (
-    <View aria-hidden>
-      <Drawing color={usePalette()[ink]} size={size} />
-    </View>
-  );
-}
+export const Icon = memo(({ glyph: Drawing, ink = 'subtle', size = 20 }: IconProps): ReactElement => (
+  <View aria-hidden>
+    <Drawing color={usePalette()[ink]} size={size} />
+  </View>
+));

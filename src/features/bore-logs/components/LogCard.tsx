@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card } from '../../../components';
 import { spellDay } from '../../../domain/days';
@@ -16,7 +16,7 @@ interface LogCardProps {
 }
 
 /** A log in a list. A tap opens it. */
-export function LogCard({ log, withinOrder }: LogCardProps): ReactElement {
+export const LogCard = memo(({ log, withinOrder }: LogCardProps): ReactElement => {
   const { me, roster } = useSignedIn();
   const navigator = useNavigator();
   const day = spellDay(log.log_date);
@@ -48,4 +48,4 @@ export function LogCard({ log, withinOrder }: LogCardProps): ReactElement {
       )}
     </Card>
   );
-}
+});

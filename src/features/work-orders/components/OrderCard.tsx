@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { LinkCard, Pill } from '../../../components';
 import type { WorkOrder } from '../../../domain/directory';
 import { useNavigator } from '../../../infrastructure/react/routes';
 
-export function OrderCard({ order }: { order: WorkOrder }): ReactElement {
+export const OrderCard = memo(({ order }: { order: WorkOrder }): ReactElement => {
   const navigator = useNavigator();
   return (
     <LinkCard
@@ -14,4 +14,4 @@ export function OrderCard({ order }: { order: WorkOrder }): ReactElement {
       {order.status === 'closed' && <Pill label="closed" />}
     </LinkCard>
   );
-}
+});

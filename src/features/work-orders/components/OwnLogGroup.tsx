@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Unloaded } from '../../../components';
 import { useSignedIn } from '../../../infrastructure/react/RosterContext';
@@ -8,7 +8,7 @@ import type { StatusGroup } from '../domain/statusGroups';
 import { GroupHeading } from './GroupHeading';
 
 /** The newest of the user's logs in one status. Nothing when there are none. */
-export function OwnLogGroup({ group: { status, title, onHome } }: { group: StatusGroup }): ReactElement | null {
+export const OwnLogGroup = memo(({ group: { status, title, onHome } }: { group: StatusGroup }): ReactElement | null => {
   const { me } = useSignedIn();
   const navigator = useNavigator();
   const { logs, hasMore, query } = useLogList({ authorId: me.id, statuses: [status] }, onHome);
@@ -27,4 +27,4 @@ export function OwnLogGroup({ group: { status, title, onHome } }: { group: Statu
       ))}
     </View>
   );
-}
+});

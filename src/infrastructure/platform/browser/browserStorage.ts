@@ -29,12 +29,13 @@ async function currentFolderNumber(): Promise<number> {
 }
 
 /** Just after a reload, the last page's worker may still hold the files; a worker that failed cannot try again. */
-async function startEngine(folder: string, triesLeft: number): Promise<RunningEngine> {
+async function startEngine(folder: string, triesLeft: number, onRunning?: () => void): Promise<RunningEngine> {
   const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
   const engine = wrap<SqliteEngine>(worker);
   const failedToLoad = new Promise<never>((_resolve, reject) => {
     worker.onerror = (): void => reject(new Error('Part of the app did not load. Check the connection and reload.'));
   });
+  engine.greet().then(onRunning);
   try {
     await Promise.race([engine.start(folder), failedToLoad]);
     return { folder, worker, engine };
@@ -47,19 +48,23 @@ async function startEngine(folder: string, triesLeft: number): Promise<RunningEn
 }
 
 interface BrowserStorage extends Pick<DevicePlatform, 'openDatabase' | 'setAsideLockedStorage' | 'vault'> {
-  /** Starts SQLite ahead of need. If that fails, `openDatabase` tries again and gives the reason. */
-  warmUp(): void;
+  /**
+   * Starts SQLite ahead of need, and resolves once its worker runs without this thread's help. If that fails,
+   * `openDatabase` tries again and gives the reason.
+   */
+  warmUp(): Promise<void>;
 }
 
 /** Only for the tab that holds the tab lock (web/tabLock.ts). */
 function createBrowserStorage(): BrowserStorage {
   const opening = new Mutex();
   let running: RunningEngine | null = null;
-  const started = async (tries: number): Promise<RunningEngine> =>
-    (running ??= await startEngine(FOLDER_PREFIX + (await currentFolderNumber()), tries));
+  const started = async (tries: number, onRunning?: () => void): Promise<RunningEngine> =>
+    (running ??= await startEngine(FOLDER_PREFIX + (await currentFolderNumber()), tries, onRunning));
 
   return {
-    warmUp: (): void => void opening.runExclusive(() => started(1)).catch(() => undefined),
+    warmUp: (): Promise<void> =>
+      new Promise(resolve => void opening.runExclusive(() => started(1, resolve)).catch(() => resolve())),
 
     openDatabase: (name: string): Promise<SqlConnection> =>
       opening.runExclusive(async () => {

@@ -25,6 +25,9 @@ let pool: SAHPoolUtil;
 const databases = new Map<string, Database>();
 
 const engine = {
+  /** An answer shows that the worker is running. */
+  greet(): void {},
+
   /** Takes hold of the folder's files. */
   async start(directory: string): Promise<void> {
     sqlite = await initSqlite();

@@ -1,5 +1,6 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 import { useEffect, useState } from 'react';
+import { openPdf } from '../browser/pdfReader';
 
 export interface ReadPage {
   page: PDFPageProxy;
@@ -17,7 +18,7 @@ export function usePdfPages(bytes: Uint8Array, limit: number = Infinity): ReadPa
 
   useEffect((): (() => void) => {
     let wanted = true;
-    const opening = import('../browser/pdfReader').then(({ openPdf }) => openPdf(bytes));
+    const opening = openPdf(bytes);
     opening
       .then(async (task): Promise<ReadPage[]> => {
         const pdf = await task.promise;
