@@ -1,3 +1,4 @@
+import { formatAmount } from '../../../domain/feet';
 import { LIMITS } from '../../../domain/limits';
 import type { LogSnapshot, Station } from '../../../domain/logContent';
 import {
@@ -68,8 +69,7 @@ export function spellReading(field: MeasuredField, text: string): string | null 
 
 export function lengthProblem(field: Field, text: string): string | undefined {
   const limit = field === 'notes' || field === 'reason' ? LIMITS.notes : LIMITS.shortText;
-  const [most, typed] = [limit, text.length].map(count => count.toLocaleString('en-US'));
   return text.length > limit
-    ? `At most ${most} characters fit here. That made ${typed}, so it was not added`
+    ? `At most ${formatAmount(limit)} characters fit here. That made ${formatAmount(text.length)}, so it was not added`
     : undefined;
 }

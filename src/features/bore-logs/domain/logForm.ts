@@ -26,8 +26,11 @@ export function cellOf(field: RowField, rowKey: number): Cell {
 }
 
 export function placeOf(cell: Cell): { field: Field; rowKey: number | null } {
-  const [field, rowKey] = cell.split('@');
-  return { field: field as Field, rowKey: rowKey === undefined ? null : Number(rowKey) };
+  // Every drawn cell asks this several times for each key, and `split` is slow.
+  const at = cell.indexOf('@');
+  return at === -1
+    ? { field: cell as Field, rowKey: null }
+    : { field: cell.slice(0, at) as Field, rowKey: Number(cell.slice(at + 1)) };
 }
 
 /** The cell that a path such as "stations.3.depth_ft" points at now. */

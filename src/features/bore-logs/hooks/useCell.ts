@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { Keyboard, type TextInput, type TextInputProps } from 'react-native';
 import { errorAt } from '../application/FormStore';
 import { textAt, type Cell } from '../domain/logForm';
@@ -15,16 +15,20 @@ export function useCellError(cell: Cell): string | undefined {
   return useFormState(state => errorAt(state, cell));
 }
 
-/** Runs `arrive` in the very commit that sends the person to this cell, so that their next key lands there. */
+/** Runs `arrive` as soon as the person is sent to this cell, or it is drawn for them, so that their next key lands there. */
 export function useArrival(cell: Cell, arrive: () => void): void {
   const { editor } = useOpenForm();
-  const wanted = useFormState(state => state.wanted === cell);
+  const welcome = useEffectEvent(arrive);
   useLayoutEffect(() => {
-    if (wanted) {
-      arrive();
-      editor.goTo(null);
-    }
-  });
+    const look = (): void => {
+      if (editor.state.getState().wanted === cell) {
+        editor.goTo(null);
+        welcome();
+      }
+    };
+    look();
+    return editor.state.subscribe(look);
+  }, [cell, editor]);
 }
 
 export interface TextCell extends TextInputProps {
@@ -37,9 +41,11 @@ export function useTextCell(cell: Cell): TextCell {
   const { editor, viewport } = useOpenForm();
   const ref = useRef<TextInput>(null);
   const onFocus = (): void => {
-    editor.focus(cell);
-    viewport.followed = ref.current;
-    viewport.reveal(ref.current);
+    if (viewport.followed !== ref.current) {
+      editor.focus(cell);
+      viewport.followed = ref.current;
+      viewport.reveal(ref.current);
+    }
   };
   const onBlur = (): void => {
     if (viewport.followed === ref.current) {
@@ -48,7 +54,9 @@ export function useTextCell(cell: Cell): TextCell {
     setTimeout(() => ref.current?.isFocused() || editor.blur(cell), BLUR_GRACE_MS);
   };
   useArrival(cell, () => {
+    viewport.followed = null;
     ref.current?.focus();
+    // A phone reports the focus later, and nothing reports one that was already here.
     onFocus();
   });
   return { ref, value: useCellText(cell), onChangeText: text => editor.type(cell, text), onFocus, onBlur };

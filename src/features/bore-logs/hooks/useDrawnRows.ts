@@ -22,10 +22,10 @@ export interface DrawnRows {
 export function useDrawnRows(table: RefObject<View | null>, heights: RowHeights): DrawnRows {
   const { viewport } = useOpenForm();
   const order = useFormState(state => state.form.order);
-  const pinned = useFormState(({ wanted, focused }) => placeOf(wanted ?? focused ?? '').rowKey);
+  const long = order.length > ALWAYS_DRAWN;
+  const pinned = useFormState(({ wanted, focused }) => (long ? placeOf(wanted ?? focused ?? '').rowKey : null));
   const [from, setFrom] = useState(0);
   const [to, setTo] = useState(3 * BLOCK);
-  const long = order.length > ALWAYS_DRAWN;
 
   useEffect(() => {
     const look = (): void =>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner, ConfirmSheet, pageColumn } from '../../../../components';
+import { AppText, Banner, ConfirmSheet, pageColumn } from '../../../../components';
 import type { Autosave, SaveState } from '../../application/Autosave';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUnloadQuestion } from '../../../../infrastructure/platform/views/useUnloadQuestion';
+import { LAID_OUT_ALONE } from '../form/laidOutAlone';
 
 function spellSaveState({ log, unsaved, problem }: SaveState): string {
   if (unsaved) {
@@ -13,8 +14,12 @@ function spellSaveState({ log, unsaved, problem }: SaveState): string {
   return log ? 'Saved on this device' : 'Saves as you type';
 }
 
-export function SaveWords({ autosave }: { autosave: Autosave }): string {
-  return useStore(autosave.state, spellSaveState);
+export function SaveWords({ autosave }: { autosave: Autosave }): ReactElement {
+  return (
+    <AppText variant="caption" className={`web:h-5 web:truncate ${LAID_OUT_ALONE}`}>
+      {useStore(autosave.state, spellSaveState)}
+    </AppText>
+  );
 }
 
 /** Shows a failed save, and asks before the screen is left with one. */

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { AppText, Icon, KeyboardOffIcon, pageColumn } from '../../../../components';
 import { isMeasured, MEASURES, spellReading, type MeasuredField } from '../../domain/fields';
@@ -6,32 +6,28 @@ import { HELPER_KEYS } from '../../domain/helperKeys';
 import { placeOf, textAt, type Cell } from '../../domain/logForm';
 import { useFormState, useOpenForm } from '../../hooks/FormContext';
 import { useAdvance } from '../../hooks/useCell';
+import { LAID_OUT_ALONE } from './laidOutAlone';
 import { SteadyButtons } from './Spot';
 
 const KEY = 'h-12 items-center justify-center rounded-lg active:opacity-70';
 /** The bar must stay one line high, and its keys are large already. */
 const MOST_TEXT_SCALE = 1.15;
 
-interface BarProps {
-  cell: Cell;
-  field: MeasuredField;
-}
-
-function Understood({ cell, field }: BarProps): ReactElement {
-  const line = useFormState(({ form }) => {
+function Understood({ field }: { field: MeasuredField }): ReactElement {
+  const line = useFormState(({ form, focused }) => {
+    const cell = focused ?? '';
     const station = field === 'station' ? '' : form.rows[placeOf(cell).rowKey ?? -1]?.station;
     const reading = spellReading(field, textAt(form, cell));
     return `${MEASURES[field].label}${station ? ` at ${station}` : ''}${reading ? `:  ${reading}` : ''}`;
   });
   return (
-    <AppText variant="label" tabular numberOfLines={1} className="px-1">
+    <AppText variant="label" tabular numberOfLines={1} className={`px-1 web:h-5 ${LAID_OUT_ALONE}`}>
       {line}
     </AppText>
   );
 }
 
-/** Takes no cell, so that going from one row's depth to the next does not redraw it. */
-const Keys = memo(({ field }: Pick<BarProps, 'field'>): ReactElement => {
+function Keys({ field }: { field: MeasuredField }): ReactElement {
   const { editor } = useOpenForm();
   const advance = useAdvance();
   const atFocus = (act: (cell: Cell) => void) => (): void => {
@@ -75,16 +71,18 @@ const Keys = memo(({ field }: Pick<BarProps, 'field'>): ReactElement => {
       </Pressable>
     </View>
   );
-});
+}
 
 /** Sits on the keyboard: what the focused number was understood as, the keys that a number pad lacks, and Next. */
 export function KeyBar(): ReactElement | null {
-  const cell = useFormState(state => state.focused) ?? '';
-  const { field } = placeOf(cell);
+  // Not the cell, so that going from one row's depth to the next redraws only the line above the keys.
+  const field = useFormState(({ focused }) => placeOf(focused ?? '').field);
   return isMeasured(field) ? (
     <SteadyButtons className="border-t border-border bg-card">
       <View className={`gap-1 px-2 pb-2 pt-1.5 ${pageColumn()}`}>
-        <Understood cell={cell} field={field} />
+        <View className="web:block">
+          <Understood field={field} />
+        </View>
         <Keys field={field} />
       </View>
     </SteadyButtons>

@@ -5,6 +5,7 @@ import { selectsOnFocus } from '../../../../infrastructure/platform/views/typing
 import { MEASURES, type MeasuredField } from '../../domain/fields';
 import { placeOf, type Cell } from '../../domain/logForm';
 import { useAdvance, useCellError, useTextCell } from '../../hooks/useCell';
+import { LAID_OUT_ALONE } from './laidOutAlone';
 
 /** Naming a return key would make iOS put a toolbar of its own between the number pad and the key bar. */
 const ENTER_KEY = Platform.OS === 'ios' ? undefined : 'next';
@@ -33,7 +34,10 @@ export function MeasureBox({ cell, label }: { cell: Cell; label: string }): Reac
       blurOnSubmit={false}
       onSubmitEditing={() => advance(cell)}
       style={figures.tabular}
-      {...(rowKey !== null && { className: '!px-0 text-center', maxFontSizeMultiplier: MOST_CELL_SCALE })}
+      {...(rowKey !== null && {
+        className: `!px-0 text-center web:h-12 ${LAID_OUT_ALONE}`,
+        maxFontSizeMultiplier: MOST_CELL_SCALE,
+      })}
     />
   );
 }

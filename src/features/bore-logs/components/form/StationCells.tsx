@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { AppText, FieldError } from '../../../../components';
 import { DIRECTIONS } from '../../../../domain/logContent';
 import { ChoiceInput } from '../../../../infrastructure/platform/views/ChoiceInput';
+import { FIELD_GROUP } from '../../../../infrastructure/platform/views/typingManners';
 import { errorAt } from '../../application/FormStore';
 import { MEASURES, ROW_FIELDS } from '../../domain/fields';
 import { cellOf } from '../../domain/logForm';
@@ -60,9 +61,9 @@ function DirectionCell({ rowKey, number }: RowProps): ReactElement {
 }
 
 export const StationCells = memo(({ rowKey, number }: RowProps): ReactElement => (
-  <View className="flex-1 flex-row gap-1">
+  <View {...FIELD_GROUP} className="flex-1 flex-row gap-1">
     {COLUMNS.map(({ field, width }) => (
-      <View key={field} className={width}>
+      <View key={field} className={`${width} web:block`}>
         <MeasureBox cell={cellOf(field, rowKey)} label={`${MEASURES[field].label} ${number}`} />
       </View>
     ))}

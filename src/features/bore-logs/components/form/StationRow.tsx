@@ -29,7 +29,7 @@ export const StationRow = memo(({ rowKey, index, roomy, drags, heights, onOpen }
   const options = { role: 'button', 'aria-label': `Row ${index + 1} options`, onPress: open } as const;
   return (
     <Animated.View
-      style={[{ transform: [{ translateY: shift }] }, lifted && styles.lifted]}
+      style={[shift !== 0 && { transform: [{ translateY: shift }] }, lifted && styles.lifted]}
       onLayout={({ nativeEvent }) => heights.record(rowKey, nativeEvent.layout.height)}
     >
       <View className={`rounded-xl py-1 ${roomy ? '' : 'pr-1.5'} ${lifted ? 'bg-info-tint' : 'bg-card'}`}>
