@@ -22,10 +22,14 @@ export interface DrawnRows {
 export function useDrawnRows(table: RefObject<View | null>, heights: RowHeights): DrawnRows {
   const { viewport } = useOpenForm();
   const order = useFormState(state => state.form.order);
-  const long = order.length > ALWAYS_DRAWN;
-  const pinned = useFormState(({ wanted, focused }) => (long ? placeOf(wanted ?? focused ?? '').rowKey : null));
   const [from, setFrom] = useState(0);
   const [to, setTo] = useState(3 * BLOCK);
+  const isNear = (index: number): boolean => order.length <= ALWAYS_DRAWN || (index >= from && index < to);
+  // Null for a row that is drawn anyway, so that the focus moves among those without a redraw.
+  const pinned = useFormState(({ wanted, focused }) => {
+    const { rowKey } = placeOf(wanted ?? focused ?? '');
+    return rowKey === null || isNear(order.indexOf(rowKey)) ? null : rowKey;
+  });
 
   useEffect(() => {
     const look = (): void =>
@@ -41,7 +45,7 @@ export function useDrawnRows(table: RefObject<View | null>, heights: RowHeights)
   const rows: DrawnRows['rows'] = [];
   let gap = 0;
   order.forEach((rowKey, index) => {
-    if (!long || rowKey === pinned || (index >= from && index < to)) {
+    if (rowKey === pinned || isNear(index)) {
       rows.push({ rowKey, index, gap });
       gap = 0;
     } else {

@@ -1,4 +1,5 @@
 import { dayOf } from '../../../domain/days';
+import { formatAmount } from '../../../domain/feet';
 import { band, fact, flowingTable, keptTogether, type Block } from '../../../domain/print/blocks';
 import { caption, drawing, stroke } from '../../../domain/print/drawings';
 import { styled, type Cell, type Column, type Piece } from '../../../domain/print/grid';
@@ -78,7 +79,7 @@ function besideTable({ beside }: Summary): Block {
     columns: [{ heading: 'Status', share: 354 }, ...figureColumns(['logs', 'drilled', 'installed'])],
     rows: beside.map(side => [
       SIDE_LABELS[side.group],
-      side.logs.toLocaleString('en-US'),
+      formatAmount(side.logs),
       spellHundredths(side.drilled),
       spellHundredths(side.installed),
     ]),

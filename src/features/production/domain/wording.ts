@@ -1,5 +1,6 @@
 import { describeChanges, spellChange } from '../../../domain/correctionSummary';
 import type { Day } from '../../../domain/days';
+import { formatAmount } from '../../../domain/feet';
 import type { Role } from '../../../domain/directory';
 import { counted } from '../../../domain/plural';
 import type { Roster } from '../../../domain/Roster';
@@ -12,10 +13,10 @@ import { seesCrews, type Viewer } from './selection';
 import { spellDifference, spellFootage, spellHundredths } from './tally';
 
 export const FIGURE_COLUMNS: Record<FigureColumn, { heading: string; spell: (row: Figures) => string }> = {
-  logs: { heading: 'Logs', spell: row => row.logs.toLocaleString('en-US') },
+  logs: { heading: 'Logs', spell: row => formatAmount(row.logs) },
   drilled: { heading: 'Drilled ft', spell: row => spellHundredths(row.drilled) },
   installed: { heading: 'Installed ft', spell: row => spellHundredths(row.installed) },
-  days: { heading: 'Days', spell: row => row.days.toLocaleString('en-US') },
+  days: { heading: 'Days', spell: row => formatAmount(row.days) },
   rate: { heading: 'Ft per day', spell: row => spellHundredths(row.rate) },
   change: { heading: 'Change ft', spell: row => spellDifference(row.change) },
 };

@@ -76,9 +76,13 @@ export const StationCells = memo(({ rowKey, number }: RowProps): ReactElement =>
 /** A row's errors and its note, which are too long for a cell. */
 export function RowRemarks({ rowKey, onOpen }: { rowKey: number; onOpen: () => void }): ReactElement | null {
   const note = useCellText(cellOf('note', rowKey));
+  const cells = ROW_FIELDS.map(field => cellOf(field, rowKey));
   // Joined, so that the same errors are the same value and cause no redraw.
   const errors = useFormState(state =>
-    ROW_FIELDS.flatMap(field => errorAt(state, cellOf(field, rowKey)) ?? []).join('\n'),
+    cells
+      .map(cell => errorAt(state, cell))
+      .filter(Boolean)
+      .join('\n'),
   );
   return note || errors ? (
     <View className="gap-1 pl-[44px] pr-1 pt-1">
