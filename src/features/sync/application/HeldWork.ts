@@ -61,7 +61,7 @@ export class HeldWork {
       throw notAllowed('Only an administrator can send in logs, and only those of a disabled user');
     }
     const store = await this.others.storeOf(userId);
-    await store.write(ledger => releaseStranded(ledger, () => true));
+    await releaseStranded(store, () => true);
     await new PushWrites({ ...this.context, store }).run({ ignoreBackoff: true, onBehalfOf: userId });
   }
 

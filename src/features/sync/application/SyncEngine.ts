@@ -108,15 +108,14 @@ export class SyncEngine implements SyncControl {
   /** False if it was not tried, for want of a network. */
   private async exchange({ ignoreBackoff, evenOffline }: Urgency): Promise<boolean> {
     const { store, platform } = this.context;
-    const position = await store.write(async ledger => {
-      await releaseStranded(ledger, item => item.op !== 'pdf');
-      return ledger.position();
-    });
+    const writes = await releaseStranded(store, item => item.op !== 'pdf');
     if (!evenOffline && !platform.network.isOn()) {
       return false;
     }
     this.show({ ...this.current, running: true });
-    const epoch = await this.pull.run(position?.rechecking ? undefined : await this.pushFirst(position, ignoreBackoff));
+    const position = await store.read(ledger => ledger.position());
+    const pushes = writes.length > 0 && !position?.rechecking;
+    const epoch = await this.pull.run(pushes ? await this.pushFirst(position, ignoreBackoff) : undefined);
     if (position && (position.rechecking || position.epoch !== epoch)) {
       // The server was restored, and the pull has queued whatever it lacks.
       await this.push.run({ ignoreBackoff: true });

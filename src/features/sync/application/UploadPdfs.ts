@@ -22,11 +22,7 @@ export class UploadPdfs {
 
   async run(ignoreBackoff: boolean): Promise<void> {
     const { store, platform } = this.context;
-    const outline = await store.write(async ledger => {
-      await releaseStranded(ledger, item => item.op === 'pdf');
-      return ledger.outline();
-    });
-    for (const owed of outline.filter(item => item.op === 'pdf')) {
+    for (const owed of await releaseStranded(store, item => item.op === 'pdf')) {
       // A phone cannot render in the background.
       const mayGo = platform.foreground.isOn() && (ignoreBackoff || waitBeforeTry(owed, platform.clock.now()) === 0);
       const item = await store.write(ledger => this.claim(ledger, owed, mayGo));

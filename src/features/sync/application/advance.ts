@@ -2,7 +2,7 @@ import type { LogLedger } from '../../../domain/ports/logStore';
 import type { SyncItem } from '../../../domain/queue/syncItem';
 import { progressAfter, type ItemEvent } from '../domain/itemMachine';
 import type { ItemOutline } from '../domain/planBatch';
-import type { SyncLedger } from './SyncLedger';
+import type { SyncLedger, SyncStore } from './SyncLedger';
 
 /** Runs items through their machine. Those that stand alike move together, in one statement. */
 export async function advance(ledger: LogLedger, items: readonly SyncItem[], event: ItemEvent): Promise<void> {
@@ -42,10 +42,21 @@ export async function reread(
   return chosen.flatMap(({ id }) => items.get(id) ?? []);
 }
 
-/** Nothing stays "sending" after a crash, or after a reply that could not be stored. */
-export async function releaseStranded(ledger: SyncLedger, isOurs: (item: ItemOutline) => boolean): Promise<void> {
-  const stranded = (await ledger.outline()).filter(item => item.state === 'sending' && isOurs(item));
-  if (stranded.length > 0) {
-    await advance(ledger, await reread(ledger, stranded), { type: 'release' });
-  }
+/**
+ * Nothing stays "sending" after a crash, or after a reply that could not be stored. Gives the items that `isOurs`
+ * picks, which nobody else may be sending. It writes only if it must, since a write holds up every read.
+ */
+export async function releaseStranded(
+  store: SyncStore,
+  isOurs: (item: ItemOutline) => boolean,
+): Promise<ItemOutline[]> {
+  const outline = async (ledger: SyncLedger): Promise<ItemOutline[]> => (await ledger.outline()).filter(isOurs);
+  const ours = await store.read(outline);
+  const stranded = ours.filter(item => item.state === 'sending');
+  return stranded.length === 0
+    ? ours
+    : store.write(async ledger => {
+        await advance(ledger, await reread(ledger, stranded), { type: 'release' });
+        return outline(ledger);
+      });
 }
