@@ -2,7 +2,6 @@ import type { ServerOptions as TlsOptions } from 'node:https';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance, type FastifyReply, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { z } from 'zod';
 import { healthSchema } from '../src/domain/accountWire';
 import { LIMITS } from '../src/domain/limits';
@@ -19,6 +18,7 @@ import { acceptJson } from './http/bodies';
 import type { Context } from './http/context';
 import { sendError } from './http/errors';
 import { route } from './http/route';
+import { securityHeadersFor } from './http/securityHeaders';
 import { logRoutes } from './logs/routes';
 import { pdfRoutes } from './logs/pdfRoutes';
 import { syncRoutes } from './sync/routes';
@@ -37,23 +37,6 @@ export interface AppOptions {
   trustProxy?: FastifyServerOptions['trustProxy'];
   passwordCost?: PasswordCost;
 }
-
-const CONTENT_POLICY = {
-  defaultSrc: ["'self'"],
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  // react-native-web writes its styles inline.
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'blob:', 'data:'],
-  fontSrc: ["'self'", 'data:'],
-  workerSrc: ["'self'", 'blob:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'none'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'none'"],
-};
-
-/** Sync answers are only ever data, and on a weak link a page's headers would outweigh an idle one. */
-const SYNC_HEADERS = { 'content-security-policy': "default-src 'none'", 'x-content-type-options': 'nosniff' };
 
 /** A phone that loses its signal mid-upload closes nothing, and what it had sent would stay in memory for good. */
 const SILENCE_LIMIT = 2 * 60_000;
@@ -83,14 +66,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: (_error, request, reply) => sendError(notFound('Address'), request, stamp(reply as FastifyReply)),
   } satisfies FastifyServerOptions);
-  const secureHeaders = helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
   app.addHook('onRequest', (request, reply, done) => {
-    if (request.url.startsWith('/sync/')) {
-      stamp(reply).headers(SYNC_HEADERS);
-      done();
-    } else {
-      secureHeaders(request.raw, stamp(reply).raw, () => done());
-    }
+    stamp(reply).headers(securityHeadersFor(request.url));
+    done();
   });
   if (logger) {
     app.addHook('onResponse', async ({ log, method, url, ip }, { statusCode: status, elapsedTime }) => {
