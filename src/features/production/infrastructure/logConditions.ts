@@ -30,8 +30,10 @@ function confirmedAs(condition: SQL | undefined): SQL {
   return sql`exists (select 1 from ${confirmed} where ${and(eq(confirmed.id, working.id), condition)})`;
 }
 
+const APPROVED_OR_ARCHIVED = inArray(confirmed.status, ['approved', 'archived']);
+
 const WAITING_GROUP = sql`case
-  when ${working.status} = 'approved' and not ${confirmedAs(inArray(confirmed.status, ['approved', 'archived']))}
+  when ${working.status} = 'approved' and not ${confirmedAs(APPROVED_OR_ARCHIVED)}
     then 'approving'
   when ${working.version} > 1 and not ${confirmedAs(sql`${confirmed.version} >= ${working.version}`)}
     then 'correcting'
@@ -41,17 +43,19 @@ const WAITING_GROUP = sql`case
 const UNCHANGED_HERE = sql`${confirmed}.rowid not in
   (select held.rowid from ${working} cross join ${confirmed} held on held.id = ${working.id})`;
 
+const CONFIRMED_GROUPS = {
+  counted: eq(confirmed.status, 'approved'),
+  archived: eq(confirmed.status, 'archived'),
+  submitted: and(eq(confirmed.status, 'submitted'), UNCHANGED_HERE),
+  rejected: and(eq(confirmed.status, 'rejected'), UNCHANGED_HERE),
+};
+
 /** The table that holds a group's logs, and the condition that picks them. */
 export function logsOf(selection: Selection, group: LogGroup): { logs: LogTable; where: SQL | undefined } {
   if (isWaiting(group)) {
     const inView = or(selected(working, selection), confirmedAs(selected(confirmed, selection)));
     return { logs: working, where: and(ne(working.status, 'draft'), eq(WAITING_GROUP, group), inView) };
   }
-  const status = {
-    counted: inArray(confirmed.status, selection.countArchived ? ['approved', 'archived'] : ['approved']),
-    archived: eq(confirmed.status, 'archived'),
-    submitted: and(eq(confirmed.status, 'submitted'), UNCHANGED_HERE),
-    rejected: and(eq(confirmed.status, 'rejected'), UNCHANGED_HERE),
-  }[group];
+  const status = group === 'counted' && selection.countArchived ? APPROVED_OR_ARCHIVED : CONFIRMED_GROUPS[group];
   return { logs: confirmed, where: and(status, selected(confirmed, selection)) };
 }
