@@ -76,15 +76,15 @@ export function acceptPdf(app: FastifyInstance): void {
 const WORTH_COMPRESSING = 512;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
-/** Room for a whole page, since the compressing thread waits for the main one between chunks. */
-const COMPRESSED_PAGE_BYTES = 2 ** 19;
+/** Sizes one chunk to hold a whole page, since the compressing thread waits for the main one between chunks. */
+const USUAL_SHRINKING = 3;
 
 const compress = promisify(gzip);
 
 /** The body to answer with. It is compressed on another thread, so that other requests go on meanwhile. */
-export async function encodeJson(request: FastifyRequest, reply: FastifyReply, json: string): Promise<string | Buffer> {
+export async function encodeJson(request: FastifyRequest, reply: FastifyReply, json: Buffer): Promise<Buffer> {
   const compressed = json.length >= WORTH_COMPRESSING && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '');
-  const body = compressed ? await compress(json, { chunkSize: Math.min(json.length, COMPRESSED_PAGE_BYTES) }) : json;
+  const body = compressed ? await compress(json, { chunkSize: Math.ceil(json.length / USUAL_SHRINKING) }) : json;
   reply.type('application/json; charset=utf-8').headers(compressed ? { 'content-encoding': 'gzip' } : {});
   return body;
 }

@@ -36,8 +36,10 @@ function streams(viewer: Person, { logs: after, start }: Cursor, until: number):
   ];
 }
 
+const PAGE_COLUMNS = ['id', 'seq', 'version', 'approver_id', 'people', 'record'] as const;
+
 export interface LogPage {
-  rows: LogRow[];
+  rows: Pick<LogRow, (typeof PAGE_COLUMNS)[number]>[];
   removed: string[];
   /** Given where more is to come. */
   upTo?: number;
@@ -73,7 +75,7 @@ export async function pullLogs(
   let bytes = 0;
   const taken = due.slice(0, limit).filter(({ size }, index) => (bytes += size) <= BYTES_PER_PAGE || index === 0);
   const idsOf = (isSent: boolean): string[] => taken.filter(({ size }) => size > 0 === isSent).map(({ id }) => id);
-  const rows = (await rowsWhere(db, 'bore_logs', 'id', idsOf(true))).sort((a, b) => a.seq - b.seq);
+  const rows = (await rowsWhere(db, 'bore_logs', 'id', idsOf(true), PAGE_COLUMNS)).sort((a, b) => a.seq - b.seq);
   return { rows, removed: idsOf(false), upTo: taken.length < due.length ? taken[taken.length - 1]?.seq : undefined };
 }
 
@@ -90,7 +92,7 @@ export async function countDueLogs(db: Db, viewer: Person, cursor: Cursor, lates
 }
 
 /** The corrections of these logs, each as JSON. */
-export async function correctionsOf(db: Db, logs: LogRow[]): Promise<string[]> {
+export async function correctionsOf(db: Db, logs: Pick<LogRow, 'id' | 'version'>[]): Promise<string[]> {
   const ids = logs.filter(log => log.version > 1).map(log => log.id);
   return (await rowsWhere(db, 'corrections', 'bore_log_id', ids))
     .sort((a, b) => a.version - b.version)

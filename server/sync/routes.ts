@@ -12,8 +12,8 @@ import { pull } from './pull';
 import { correctionsOf } from './pullLogs';
 import { applyPush, recordsOf, visibleRows } from './push';
 
-/** So that hundreds of pages never wait in memory to be compressed. */
-const ANSWERS_AT_ONCE = 8;
+/** As many as Node has threads to compress them, so that pages never wait in memory for one. */
+const ANSWERS_AT_ONCE = 4;
 
 /** Reads an answer, as JSON. */
 type Answer = (db: Db) => Promise<string>;
@@ -63,7 +63,9 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
   const answering = new Semaphore(ANSWERS_AT_ONCE);
   const answer = (take: typeof takePull) => async (request: FastifyRequest, reply: FastifyReply) => {
     const read = await take(context, request);
-    return answering.runExclusive(async () => encodeJson(request, reply, await context.store.read(read)));
+    // As bytes at once: text that outlived the wait for compression would stay until the next full collection.
+    const readBytes = (): Promise<Buffer> => context.store.read(db => read(db).then(Buffer.from));
+    return answering.runExclusive(async () => encodeJson(request, reply, await readBytes()));
   };
   // A push stays compressed until its turn to be written, so that hundreds can wait in little memory.
   acceptJson(app, (_request, body) => body);
