@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { NewerDatabaseError, openDatabase, SCHEMA_VERSION, TABLES } from '../database/open';
-import { freshDatabase, logBody, startCompany } from './support/server';
+import { freshDatabase } from './support/freshDatabase';
+import { logBody, startCompany } from './support/server';
 
 let folder;
 beforeEach(() => {

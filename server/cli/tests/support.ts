@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { BUILT_SERVER, ServerProcess } from '../../../e2e/support/ServerProcess';
-import { freshDatabase } from '../../tests/support/server';
+import { freshDatabase } from '../../tests/support/freshDatabase';
 
 const cleanUps: (() => unknown)[] = [];
 

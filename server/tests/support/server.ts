@@ -1,31 +1,13 @@
 // As the command line does.
 import 'zod/compile';
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { buildApp, CHEAP_PASSWORDS } from '../../app';
 import { openDatabase } from '../../database/open';
+import { freshDatabase } from './freshDatabase';
 
 export const PASSWORD = 'sample password';
 export const SETUP_CODE = 'sample-setup-code';
 export const PDF_BYTES = Buffer.from('%PDF-1.7 sample');
-
-/** An empty database: SQLite in memory, or a schema of its own in TEST_DATABASE_URL. */
-export async function freshDatabase(file = ':memory:') {
-  const base = process.env.TEST_DATABASE_URL;
-  if (!base) {
-    return { where: { file }, drop: async () => {} };
-  }
-  const schema = `test_${randomUUID().replaceAll('-', '')}`;
-  const run = async statement => {
-    const client = new pg.Client(base);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  };
-  await run(`create schema ${schema}`);
-  const url = new URL(base);
-  url.searchParams.set('options', `-c search_path=${schema}`);
-  return { where: { url: url.href }, drop: () => run(`drop schema ${schema} cascade`) };
-}
 
 /** The real app on a clock that only the test moves. `where` opens a database that the caller owns. */
 export async function startServer({ where = undefined, ...options } = {}) {
