@@ -7,15 +7,17 @@ export interface ConvertedPages {
   content: Content[];
 }
 
-/** Reads the HTML of `domain/print` as pdfmake content. It needs a DOM, so it lets other work in after each page. */
+/** Reads the HTML of `domain/print` as pdfmake content. It needs a DOM, so it lets other work in before each step. */
 export async function convertPages(html: string, window: { DOMParser: typeof DOMParser }): Promise<ConvertedPages> {
+  await nextTurn();
   const parsed = new window.DOMParser().parseFromString(html, 'text/html');
   const options = { window, ignoreStyles: ['width', 'padding-top'], defaultStyles: { table: null, th: null } };
   const content: Content[] = [];
   for (const page of parsed.body.children) {
-    content.push(htmlToPdfmake(page.outerHTML, options) as Content);
     await nextTurn();
+    content.push(htmlToPdfmake(page.outerHTML, options) as Content);
   }
+  await nextTurn();
   return { title: parsed.title, content };
 }
 
