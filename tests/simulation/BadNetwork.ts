@@ -1,7 +1,7 @@
 import type { KyselyPlugin } from 'kysely';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Dice } from '../../server/cli/demo/Dice';
 import type { Answer, InMemoryBackend, Interference } from '../support';
-import type { Dice } from './Dice';
 
 interface Message {
   pass: () => Promise<Answer>;

@@ -1,3 +1,4 @@
+import type { Dice } from '../../server/cli/demo/Dice';
 import type { BoreLog } from '../../src/domain/boreLog';
 import { mayDo, type LogAction } from '../../src/domain/permissions';
 import { Refusal } from '../../src/domain/refusal';
@@ -9,7 +10,6 @@ import { DecideLog } from '../../src/features/review/application/DecideLog';
 import { DeviceDatabase } from '../../src/infrastructure/database/DeviceDatabase';
 import { loadRoster } from '../../src/infrastructure/database/loadRoster';
 import type { World } from '../support';
-import type { Dice } from './Dice';
 import type { Handset } from './Handset';
 
 export const marksIn = (text: string | null): string[] => text?.match(/#\d+/g) ?? [];

@@ -1,8 +1,8 @@
+import type { Dice } from '../../server/cli/demo/Dice';
 import type { BoreLog } from '../../src/domain/boreLog';
 import type { SqlConnection } from '../../src/domain/ports/platform';
 import { openEncryptedFile } from '../../src/infrastructure/platform/node/sqlConnection';
 import type { Interference, Person, TestDevice, World } from '../support';
-import type { Dice } from './Dice';
 
 /** A device that can be killed at any statement. Its databases are in memory, and outlive each run of the app. */
 export class Handset {

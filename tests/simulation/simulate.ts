@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Dice } from '../../server/cli/demo/Dice';
 import type { Notice } from '../../src/domain/queue/notice';
 import { World, type Person } from '../support';
 import { auditDevice, auditServer } from './audit';
 import { BadNetwork } from './BadNetwork';
 import { Crew } from './Crew';
-import { Dice } from './Dice';
 import { Handset } from './Handset';
 
 const MINUTE = 60_000;
