@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { NewerDatabaseError, openDatabase, SCHEMA_VERSION, TABLES } from '../database/open';
 import { freshDatabase } from './support/freshDatabase';
@@ -34,6 +35,27 @@ test('writes that share a commit fail alone, and closing waits for them', async 
   const reopened = await openDatabase(where);
   expect(await namesIn(reopened)).toEqual(['first', 'third']);
   await reopened.close();
+  await drop();
+});
+
+test('writes that arrive in one turn after another share a commit', async () => {
+  const { where, drop } = await freshDatabase();
+  const store = await openDatabase(where);
+  // The stored counter moves only at a commit.
+  const counterSeenBy = name =>
+    store.write(async (db, changes) => {
+      await addCompany(db, changes, name);
+      return (await db.selectFrom('meta').select('counter').executeTakeFirstOrThrow()).counter;
+    });
+  const seen = [];
+  for (const name of ['first', 'second', 'third']) {
+    const turn = nextTurn();
+    seen.push(counterSeenBy(name));
+    await turn;
+  }
+  expect(await Promise.all(seen)).toEqual([0, 0, 0]);
+  expect(await counterSeenBy('later')).toBe(3);
+  await store.close();
   await drop();
 });
 

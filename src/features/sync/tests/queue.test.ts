@@ -1,3 +1,4 @@
+import { DeviceDatabase } from '../../../infrastructure/database/DeviceDatabase';
 import { faults, World, type TestDevice } from '../../../../tests/support';
 
 let world: World;
@@ -32,6 +33,12 @@ test('a push and its pull are one request, and so is a sync with nothing new', a
   await phone.sync();
   await phone.sync();
   expect(phone.requests.map(request => request.path)).toEqual(['/sync/push', '/sync/pull']);
+});
+
+test('a sync with nothing new holds up the screens’ reads for one transaction only', async () => {
+  const write = jest.spyOn(phone.get(DeviceDatabase), 'write');
+  await phone.sync();
+  expect(write).toHaveBeenCalledTimes(1);
 });
 
 test('a submit whose reply is lost twice makes one row', async () => {
