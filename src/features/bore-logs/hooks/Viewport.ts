@@ -39,8 +39,13 @@ export class Viewport {
     }
   }
 
-  /** Scrolls no further than it must. */
+  /** A frame later, since the change that led here may also add an error line above the view. */
   reveal(view: Measurable | null): void {
+    requestAnimationFrame(() => this.scrollTo(view));
+  }
+
+  /** Scrolls no further than it must. */
+  private scrollTo(view: Measurable | null): void {
     this.locate(view, (top, height) => {
       const spare = Math.max(0, this.height - height);
       const least = top + height + Math.min(MARGIN.below, spare / 2) - this.height;
