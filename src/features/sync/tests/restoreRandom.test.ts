@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { backUp } from '../../../../server/cli/backup/backUp';
 import { restore } from '../../../../server/cli/backup/restore';
+import { Dice } from '../../../../server/cli/demo/Dice';
 import { marksIn } from '../../../../tests/simulation/Crew';
-import { Dice } from '../../../../tests/simulation/Dice';
 import { faults, World } from '../../../../tests/support';
 import { isEditable } from '../../../domain/boreLog';
 
