@@ -15,7 +15,8 @@ const QUIET_PAGE = '/health';
 
 /** Runs in the page. */
 async function readStorage(): Promise<Stored> {
-  const answer = (request: IDBRequest) => new Promise<any>(done => (request.onsuccess = () => done(request.result)));
+  const answer = <Result>(request: IDBRequest<Result>) =>
+    new Promise<Result>(done => (request.onsuccess = () => done(request.result)));
   const stored: Stored = { files: {}, secrets: {} };
   const walk = async (folder, path: string) => {
     for await (const [name, entry] of folder.entries()) {
@@ -35,7 +36,8 @@ async function readStorage(): Promise<Stored> {
 
 /** Runs in the page. */
 async function writeStorage({ files, secrets }: Stored) {
-  const answer = (request: IDBRequest) => new Promise<any>(done => (request.onsuccess = () => done(request.result)));
+  const answer = <Result>(request: IDBRequest<Result>) =>
+    new Promise<Result>(done => (request.onsuccess = () => done(request.result)));
   for (const [path, base64] of Object.entries(files)) {
     const names = path.split('/');
     let folder = await navigator.storage.getDirectory();
